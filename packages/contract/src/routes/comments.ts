@@ -1,0 +1,66 @@
+import { z } from "zod";
+import { maxCommentDepth, pageSize, textRules } from "../limits";
+import { defineRoutes } from "../route";
+import { author, count, id, item, memberText, pageOf, pageQuery } from "../shapes";
+
+const comment = item
+  .extend({
+    postId: id,
+    parentId: id.nullable(),
+    /** Whom it answers, where that comment was too deep to be its parent. */
+    replyTo: author.nullable(),
+    depth: count.max(maxCommentDepth),
+    replyCount: count,
+    /** The viewer has muted or blocked its author, so the app folds it. */
+    muted: z.boolean(),
+  })
+  .meta({ id: "Comment" });
+export type Comment = z.infer<typeof comment>;
+
+const commentList = {
+  method: "get",
+  access: "sworn",
+  query: pageQuery,
+  response: pageOf(comment),
+} as const;
+
+export const commentRoutes = defineRoutes({
+  listComments: {
+    ...commentList,
+    path: "/posts/:id/comments",
+    summary: "A thread, flat, in reading order",
+    query: pageQuery.extend({
+      sort: z.enum(["oldest", "newest"]).default("oldest"),
+      repliesPerBranch: z.coerce.number<number>().int().min(0).max(pageSize.max).optional(),
+    }),
+  },
+  listReplies: { ...commentList, path: "/comments/:id/replies", summary: "A comment's replies" },
+  listMemberComments: {
+    ...commentList,
+    path: "/members/:id/comments",
+    summary: "A member's comments, newest first",
+  },
+  createComment: {
+    method: "post",
+    path: "/posts/:id/comments",
+    summary: "Comment on a post, or reply to a comment",
+    access: "goodStanding",
+    body: z.object({ text: memberText(textRules.comment), parentId: id.nullish() }),
+    idempotent: true,
+    status: 201,
+    response: comment,
+  },
+  getComment: {
+    method: "get",
+    path: "/comments/:id",
+    summary: "One comment with its ancestors, outermost first",
+    access: "sworn",
+    response: comment.extend({ ancestors: z.array(comment) }),
+  },
+  deleteComment: {
+    method: "delete",
+    path: "/comments/:id",
+    summary: "Delete one's own comment",
+    access: "sworn",
+  },
+});
