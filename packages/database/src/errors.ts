@@ -1,0 +1,30 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import pg from "pg";
+
+const unwrap = (error: unknown): unknown =>
+  error instanceof DrizzleQueryError ? error.cause : error;
+
+/** PostgreSQL's own error behind a failed query, if it was PostgreSQL that refused. */
+export function postgresError(error: unknown): pg.DatabaseError | undefined {
+  const cause = unwrap(error);
+  return cause instanceof pg.DatabaseError ? cause : undefined;
+}
+
+export const isDeadlock = (error: unknown): boolean => postgresError(error)?.code === "40P01";
+
+/** A row that a write refers to is not there, or went while the write ran. */
+export const isMissingReference = (error: unknown): boolean =>
+  postgresError(error)?.code === "23503";
+
+// SQLSTATEs: connection faults, exhausted resources, shutdowns, a database closed to connections.
+const OUTAGE_STATES = /^(08|53|57|55000)/;
+// pg gives these faults no code.
+const OUTAGE_MESSAGES = /^(Connection terminated|timeout exceeded|Client .* not queryable)/;
+
+/** The database is away, and the same call may work later. */
+export function isOutage(error: unknown): boolean {
+  const cause = unwrap(error);
+  if (cause instanceof pg.DatabaseError) return OUTAGE_STATES.test(cause.code ?? "");
+  if (cause instanceof AggregateError) return cause.errors.some(isOutage);
+  return cause instanceof Error && ("syscall" in cause || OUTAGE_MESSAGES.test(cause.message));
+}

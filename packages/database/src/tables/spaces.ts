@@ -1,0 +1,25 @@
+import { index, pgTable, text, uniqueIndex } from "drizzle-orm/pg-core";
+import { counter, instant, primaryId, searchTerms } from "../columns";
+import { linkedMember } from "./members";
+
+export const spaces = pgTable(
+  "spaces",
+  {
+    id: primaryId(),
+    name: text().notNull(),
+    /** The name with its case folded, which is what must be unique. */
+    nameKey: text().notNull(),
+    description: text().notNull(),
+    creatorId: linkedMember(),
+    memberCount: counter(),
+    searchTerms: searchTerms(),
+    idempotencyKey: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex().on(table.nameKey),
+    uniqueIndex().on(table.creatorId, table.idempotencyKey),
+    index().on(table.createdAt, table.id),
+    index().using("gin", table.searchTerms),
+  ],
+);
