@@ -1,0 +1,5 @@
+export { createApp, type Site } from "./http/create-app";
+export { answerErrors } from "./http/answer-errors";
+export { createJobTimer, type JobTimer } from "./jobs/job-timer";
+export { createLog } from "./log";
+export { prepareDatabase } from "./prepare-database";

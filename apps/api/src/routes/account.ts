@@ -1,0 +1,5 @@
+import type { accountRoutes } from "@isego/contract";
+import { getMe, updateMe } from "@isego/services/account";
+import type { Handlers } from "../http/bind-routes";
+
+export const accountHandlers: Partial<Handlers<typeof accountRoutes>> = { getMe, updateMe };

@@ -1,0 +1,28 @@
+import type { Page } from "@isego/contract";
+import { startTestServer } from "@isego/dev/testing/test-server";
+import { afterAll } from "vitest";
+
+/** A server and a database for the tests of one file. */
+export async function serverForFile(...options: Parameters<typeof startTestServer>) {
+  const server = await startTestServer(...options);
+  afterAll(() => server.stop());
+  return server;
+}
+
+/** Follows a list's cursors to its end. */
+export async function readAll<Item>(list: (cursor?: string) => Promise<Page<Item>>) {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await list(cursor);
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}
+
+export const idsOf = (items: { id: string }[]) => items.map((item) => item.id);
+
+/** Runs `make` that many times at once. */
+export const times = <Result>(count: number, make: (index: number) => Promise<Result>) =>
+  Promise.all(Array.from({ length: count }, (_, index) => make(index)));

@@ -1,0 +1,60 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import { createApp, createJobTimer, prepareDatabase, type JobTimer } from "@isego/api";
+import type { Log } from "@isego/services";
+import cors from "cors";
+import express from "express";
+import { devRoutes } from "./dev-routes";
+import { createDevServices, type DevServices } from "./dev-services";
+
+// The browser preview is served from another port of this machine. A phone needs no CORS.
+const PREVIEW_ORIGINS = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+interface DevServerOptions {
+  databaseUrl: string;
+  log: Log;
+  /** 0 takes any free one. */
+  port: number;
+  host?: string;
+}
+
+export interface DevServer {
+  url: string;
+  services: DevServices;
+  /** Not yet started, so that a test alone decides when jobs run. */
+  jobs: JobTimer;
+  stop(): Promise<void>;
+}
+
+/** The real server, with stand-ins handed in and the `/dev` routes in front. */
+export async function startDevServer({
+  databaseUrl,
+  log,
+  port,
+  host = "127.0.0.1",
+}: DevServerOptions): Promise<DevServer> {
+  const services = await createDevServices(databaseUrl, log);
+  await prepareDatabase(services);
+  const jobs = createJobTimer(services);
+
+  const app = express().disable("etag");
+  const server = createServer(app).listen(port, host);
+  await once(server, "listening");
+  const url = `http://${host}:${(server.address() as AddressInfo).port}`;
+
+  app.use(cors({ origin: PREVIEW_ORIGINS, exposedHeaders: ["Date", "Retry-After"], maxAge: 7200 }));
+  app.use("/dev", devRoutes(services, jobs));
+  app.use(createApp(services, { publicUrl: url }));
+
+  return {
+    url,
+    services,
+    jobs,
+    async stop() {
+      server.close().closeAllConnections();
+      await jobs.stop();
+      await services.db.$client.end();
+    },
+  };
+}

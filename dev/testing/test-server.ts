@@ -1,0 +1,92 @@
+import { randomUUID } from "node:crypto";
+import { createLog } from "@isego/api";
+import type { ApiClient } from "@isego/contract";
+import { entitlements, members, transaction } from "@isego/database";
+import type { Log } from "@isego/services";
+import { createMember, openSession } from "@isego/services/auth";
+import { eq } from "drizzle-orm";
+import { createThrowawayDatabase } from "../database";
+import { startDevServer, type DevServer } from "../server/start-dev-server";
+import { checkedClient } from "./checked-client";
+import { httpClient } from "./http-client";
+
+/** A signed-in member, who can call every route: `await mara.follow({ id: teo.id })`. */
+export interface TestMember extends ApiClient {
+  id: string;
+  email: string;
+  token: string;
+}
+
+export interface TestServer extends DevServer {
+  databaseUrl: string;
+  /** A client for a token, or for someone with no session. */
+  client(token?: string): ApiClient;
+  unsworn(): Promise<TestMember>;
+  visitor(name?: string): Promise<TestMember>;
+  citizen(name?: string): Promise<TestMember>;
+  /** Does what a `suspend7` verdict would, without the case. */
+  suspend(member: TestMember): Promise<void>;
+  /** Moves the clock, then runs the jobs that are due. */
+  advance(time: { days?: number; hours?: number; minutes?: number }): Promise<void>;
+}
+
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** The dev server on a free port and a database of its own, which `stop` drops. */
+export async function startTestServer(log: Log = createLog("error")): Promise<TestServer> {
+  const database = await createThrowawayDatabase();
+  const server = await startDevServer({ databaseUrl: database.url, log, port: 0 });
+  const { db, clock } = server.services;
+
+  const client = (token?: string): ApiClient => checkedClient(httpClient(server.url, token));
+
+  // Skips the mailed code and the slow password hash; the sign-in tests go through both.
+  async function unsworn(): Promise<TestMember> {
+    const email = `${randomUUID()}@example.org`;
+    const id = await transaction(db, (tx) =>
+      createMember(tx, { email, passwordHash: "", locale: "en" }, clock.now()),
+    );
+    const token = await openSession(db, id, clock.now());
+    return { ...client(token), id, email, token };
+  }
+
+  async function visitor(name = "Test Member"): Promise<TestMember> {
+    const member = await unsworn();
+    const charter = await member.getCharter();
+    await member.swearOath({ charterVersionId: charter.id, signedName: name });
+    return member;
+  }
+
+  return {
+    ...server,
+    databaseUrl: database.url,
+    client,
+    unsworn,
+    visitor,
+    async citizen(name) {
+      const member = await visitor(name);
+      await db
+        .insert(entitlements)
+        .values({
+          memberId: member.id,
+          store: "test",
+          storeTransactionId: randomUUID(),
+          product: "lifetime",
+          active: true,
+        });
+      return member;
+    },
+    async suspend({ id }) {
+      const suspendedUntil = new Date(clock.now().getTime() + WEEK_MS);
+      await db.update(members).set({ suspendedUntil }).where(eq(members.id, id));
+    },
+    async advance({ days = 0, hours = 0, minutes = 0 }) {
+      await clock.advance((days * 24 + hours) * 60 + minutes);
+      await server.jobs.runDue();
+    },
+    async stop() {
+      await server.stop();
+      await database.drop();
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { id, invalidInput, type Page, type PageQuery } from "@isego/contract";
+import { desc, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { z } from "zod";
+
+type Position = readonly (string | number)[];
+
+export function writeCursor(position: Position): string {
+  return Buffer.from(position.join(" ")).toString("base64url");
+}
+
+/** `parts` takes the strings that `writeCursor` joined. */
+export function readCursor<Parts>(parts: z.ZodType<Parts>, cursor: string): Parts {
+  const parsed = parts.safeParse(Buffer.from(cursor, "base64url").toString().split(" "));
+  if (!parsed.success) throw invalidInput({ cursor: "invalid" });
+  return parsed.data;
+}
+
+/** Takes up to `limit + 1` rows: the spare one tells that there is a next page. */
+export function toPage<Row>(
+  rows: Row[],
+  limit: number,
+  positionOf: (row: Row) => Position,
+): Page<Row> {
+  const items = rows.slice(0, limit);
+  const last = rows.length > limit ? items.at(-1) : undefined;
+  return { items, nextCursor: last ? writeCursor(positionOf(last)) : null };
+}
+
+const END_OF_TIME = Date.UTC(9999, 0);
+const LAST_ID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
+const timeAndId = z.tuple([z.coerce.number().int().min(0).max(END_OF_TIME), id]);
+
+/** Keyset paging by time and id, for prepared queries. */
+export const newestFirst = {
+  where: (time: SQLWrapper, rowId: SQLWrapper): SQL =>
+    sql`(${time}, ${rowId}) < (${sql.placeholder("beforeTime")}, ${sql.placeholder("beforeId")})`,
+
+  orderBy: (time: SQLWrapper, rowId: SQLWrapper): SQL => sql`${desc(time)}, ${desc(rowId)}`,
+
+  limit: sql.placeholder("rowLimit"),
+
+  values({ cursor, limit }: PageQuery): { beforeTime: Date; beforeId: string; rowLimit: number } {
+    const [time, beforeId] = cursor ? readCursor(timeAndId, cursor) : [END_OF_TIME, LAST_ID];
+    return { beforeTime: new Date(time), beforeId, rowLimit: limit + 1 };
+  },
+
+  position: (row: { createdAt: Date; id: string }): Position => [row.createdAt.getTime(), row.id],
+};

@@ -1,0 +1,26 @@
+import { reports, type comments, type posts } from "@isego/database";
+import { eq, sql, type SQL } from "drizzle-orm";
+import { existsIn, param } from "../core/sql";
+import { authorOf } from "../standing";
+import { isReadable } from "../visibility";
+
+/** The `reports` row at hand has neither lapsed nor seen its case close. */
+export const isLiveReport: SQL<boolean> = sql`(${reports.liveUntil} is null or ${reports.liveUntil} > ${param.now})`;
+
+/** Select these from `posts` or `comments`, and hand the rows to `itemPresenter`. */
+export const itemColumns = (table: typeof posts | typeof comments) => ({
+  id: table.id,
+  author: authorOf(table.authorId),
+  text: table.text,
+  links: table.links,
+  state: table.state,
+  hiddenUnder: table.hiddenUnder,
+  createdAt: table.createdAt,
+  readable: isReadable(table),
+  reported: existsIn(
+    reports,
+    eq(reports.targetId, table.id),
+    eq(reports.reporterId, param.viewerId),
+    isLiveReport,
+  ),
+});

@@ -1,0 +1,2 @@
+export { clearSpentQuotas } from "./clear-spent-quotas";
+export { spendQuota } from "./spend-quota";
