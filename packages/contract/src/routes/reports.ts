@@ -1,18 +1,32 @@
 import { z } from "zod";
 import { textRules } from "../limits";
 import { defineRoutes } from "../route";
-import { id, instant, itemTypes, memberText, pageOf, pageQuery } from "../shapes";
-import { caseStates, verdicts } from "./cases";
+import { id, instant, item, itemTypes, memberText, pageOf, pageQuery } from "../shapes";
+import { caseProgress, caseStates } from "./cases";
 
-const report = z
-  .object({
+const reportStages = ["waiting", ...caseStates, "lapsed"] as const;
+export type ReportStage = (typeof reportStages)[number];
+
+const report = caseProgress
+  .extend({
     id,
     targetType: z.enum(itemTypes),
     targetId: id,
+    /** The item as the reporter may see it now, or its placeholder. */
+    item,
+    /** The post to open: the item itself, or the one that the comment is under. */
+    postId: id,
     articleCode: z.string(),
+    /** As it was worded when cited, in the caller's language. */
+    articleTitle: z.string(),
     note: z.string(),
-    stage: z.enum(["waiting", ...caseStates, "lapsed"]),
-    verdict: z.enum(verdicts).nullable(),
+    stage: z.enum(reportStages),
+    /** When it lapses, or lapsed. Null once it is part of a case. */
+    lapsesAt: instant.nullable(),
+    /** The case that a `verdict` notification names. A reporter can't open it. */
+    caseId: id.nullable(),
+    /** The caller has no live report on the item, and it holds text that no jury has judged. */
+    canReportAgain: z.boolean(),
     createdAt: instant,
   })
   .meta({ id: "Report" });

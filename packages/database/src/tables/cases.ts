@@ -1,9 +1,17 @@
 import { caseStates, itemTypes, verdicts } from "@isego/contract";
 import { sql } from "drizzle-orm";
-import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId } from "../columns";
 import { charterVersions } from "./charter-versions";
 import { linkedMember } from "./members";
+
+/** An article as one version of the charter words it. */
+export const citation = () => ({
+  charterVersionId: uuid()
+    .notNull()
+    .references(() => charterVersions.id),
+  articleCode: text().notNull(),
+});
 
 export const cases = pgTable(
   "cases",
@@ -12,12 +20,13 @@ export const cases = pgTable(
     targetType: text({ enum: itemTypes }).notNull(),
     targetId: uuid().notNull(),
     authorId: linkedMember(),
-    charterVersionId: uuid()
-      .notNull()
-      .references(() => charterVersions.id),
-    articleCode: text().notNull(),
+    ...citation(),
+    /** The texts on trial, which outlive the item's deletion. Emptied at the close. */
+    copies: text().array().notNull(),
     state: text({ enum: caseStates }).notNull().default("drawing"),
     deadline: instant(),
+    /** It has had its one round of replacements. */
+    extended: boolean().notNull().default(false),
     verdict: text({ enum: verdicts }),
     authorStatement: text(),
     /** When its next step is due. Null once it is closed. */

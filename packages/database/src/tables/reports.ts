@@ -1,7 +1,7 @@
 import { itemTypes } from "@isego/contract";
 import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId } from "../columns";
-import { cases } from "./cases";
+import { cases, citation } from "./cases";
 import { linkedMember } from "./members";
 
 export const reports = pgTable(
@@ -11,10 +11,9 @@ export const reports = pgTable(
     reporterId: linkedMember(),
     targetType: text({ enum: itemTypes }).notNull(),
     targetId: uuid().notNull(),
-    articleCode: text().notNull(),
+    ...citation(),
+    /** Emptied once its reporter is deleted and its case is closed. */
     note: text().notNull(),
-    /** The reported text, then its earlier versions. */
-    copies: text().array().notNull(),
     caseId: uuid().references(() => cases.id),
     idempotencyKey: text(),
     createdAt: instant().notNull(),
