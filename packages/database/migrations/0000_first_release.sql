@@ -13,8 +13,10 @@ CREATE TABLE "cases" (
 	"author_id" uuid,
 	"charter_version_id" uuid NOT NULL,
 	"article_code" text NOT NULL,
+	"copies" text[] NOT NULL,
 	"state" text DEFAULT 'drawing' NOT NULL,
 	"deadline" timestamp (3) with time zone,
+	"extended" boolean DEFAULT false NOT NULL,
 	"verdict" text,
 	"author_statement" text,
 	"due_at" timestamp (3) with time zone,
@@ -223,9 +225,9 @@ CREATE TABLE "reports" (
 	"reporter_id" uuid,
 	"target_type" text NOT NULL,
 	"target_id" uuid NOT NULL,
+	"charter_version_id" uuid NOT NULL,
 	"article_code" text NOT NULL,
 	"note" text NOT NULL,
-	"copies" text[] NOT NULL,
 	"case_id" uuid,
 	"idempotency_key" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -322,6 +324,7 @@ ALTER TABLE "pushes" ADD CONSTRAINT "pushes_push_token_id_push_tokens_id_fk" FOR
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_members_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_charter_version_id_charter_versions_id_fk" FOREIGN KEY ("charter_version_id") REFERENCES "public"."charter_versions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_posts" ADD CONSTRAINT "saved_posts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_posts" ADD CONSTRAINT "saved_posts_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
