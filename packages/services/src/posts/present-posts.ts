@@ -1,0 +1,62 @@
+import type { Post, ReactionKind } from "@isego/contract";
+import {
+  mutedConversations,
+  posts,
+  reactions,
+  savedPosts,
+  spaces,
+  type Queryable,
+} from "@isego/database";
+import { eq, sql } from "drizzle-orm";
+import { existsIn, param } from "../core/sql";
+import { itemColumns } from "../items/item-columns";
+import { itemPresenter, type ItemRow } from "../items/item-presenter";
+
+export const reactionCounts = {
+  agree: posts.agreeCount,
+  disagree: posts.disagreeCount,
+  insightful: posts.insightfulCount,
+  thanks: posts.thanksCount,
+} satisfies Record<ReactionKind, unknown>;
+
+/** Select these from `posts`, and hand the rows to `presentPosts`. */
+export const postColumns = {
+  ...itemColumns(posts),
+  space: sql<Post["space"]>`(select json_build_object('id', spaces.id, 'name', spaces.name)
+    from ${spaces} where ${eq(spaces.id, posts.spaceId)})`,
+  editedAt: posts.editedAt,
+  reactions: reactionCounts,
+  myReaction: sql<ReactionKind | null>`(select kind from ${reactions}
+    where ${eq(reactions.memberId, param.viewerId)} and ${eq(reactions.postId, posts.id)})`,
+  commentCount: posts.commentCount,
+  saved: existsIn(
+    savedPosts,
+    eq(savedPosts.memberId, param.viewerId),
+    eq(savedPosts.postId, posts.id),
+  ),
+  conversationMuted: existsIn(
+    mutedConversations,
+    eq(mutedConversations.memberId, param.viewerId),
+    eq(mutedConversations.postId, posts.id),
+  ),
+};
+
+export interface PostRow extends ItemRow, Omit<Post, keyof ItemRow | "mentions" | "editedAt"> {
+  editedAt: Date | null;
+}
+
+const NO_REACTIONS = { agree: 0, disagree: 0, insightful: 0, thanks: 0 };
+
+export async function presentPosts(db: Queryable, rows: PostRow[]): Promise<Post[]> {
+  const presentItem = await itemPresenter(db, rows);
+  return rows.map((row) => ({
+    ...presentItem(row),
+    space: row.readable ? row.space : null,
+    editedAt: row.readable && row.editedAt ? row.editedAt.toISOString() : null,
+    reactions: row.readable ? row.reactions : NO_REACTIONS,
+    myReaction: row.readable ? row.myReaction : null,
+    commentCount: row.commentCount,
+    saved: row.readable && row.saved,
+    conversationMuted: row.conversationMuted,
+  }));
+}
