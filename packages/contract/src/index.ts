@@ -25,3 +25,4 @@ export * from "./routes/spaces";
 export * from "./shapes";
 export * from "./text/check-text";
 export * from "./text/mentions";
+export * from "./text/sameness-key";

@@ -1,5 +1,6 @@
 import type { Job } from "@isego/services";
 import { clearExpiredSignIns } from "@isego/services/auth";
+import { closeProposals } from "@isego/services/proposals";
 import { clearSpentQuotas } from "@isego/services/quotas";
 
-export const allJobs: Job[] = [clearExpiredSignIns, clearSpentQuotas];
+export const allJobs: Job[] = [clearExpiredSignIns, clearSpentQuotas, closeProposals];

@@ -5,6 +5,8 @@ import { defineRoutes } from "../route";
 import { id, instant, memberText, tier } from "../shapes";
 import { products } from "./entitlements";
 
+export const deletionDays = 30;
+
 export const deletionStates = ["pending", "cancelled", "done"] as const;
 
 const deletion = z
@@ -61,9 +63,9 @@ export const accountRoutes = defineRoutes({
   requestDeletion: {
     method: "post",
     path: "/me/deletion",
-    summary: "Have the account deleted in 30 days",
+    summary: "Have the account deleted in 30 days; asking again keeps the date",
     access: "signedIn",
-    body: z.object({ eraseContent: z.boolean().default(false) }),
+    body: z.object({ eraseContent: z.boolean().optional() }),
     status: 201,
     response: deletion,
   },

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { textRules } from "../limits";
 import { defineRoutes } from "../route";
 import { author, count, id, instant, memberText, pageOf, pageQuery } from "../shapes";
+import { samenessKey } from "../text/sameness-key";
 
 export const proposalRules = { minOptions: 2, maxOptions: 6, minHours: 1, maxDays: 90 } as const;
 
@@ -27,7 +28,7 @@ const options = z
   .array(memberText(textRules.proposalOption))
   .min(proposalRules.minOptions)
   .max(proposalRules.maxOptions)
-  .refine((all) => new Set(all.map((one) => one.toLowerCase())).size === all.length, "duplicate");
+  .refine((all) => new Set(all.map(samenessKey)).size === all.length, "duplicate");
 
 export const proposalRoutes = defineRoutes({
   listProposals: {
@@ -45,7 +46,7 @@ export const proposalRoutes = defineRoutes({
     access: "citizen",
     body: z.object({
       title: memberText(textRules.proposalTitle),
-      body: memberText(textRules.proposalBody),
+      body: memberText(textRules.proposalBody).default(""),
       options,
       closesAt: z.iso.datetime({ offset: true }),
     }),

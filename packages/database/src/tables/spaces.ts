@@ -7,7 +7,7 @@ export const spaces = pgTable(
   {
     id: primaryId(),
     name: text().notNull(),
-    /** The name with its case folded, which is what must be unique. */
+    /** What must be unique. A hash, as a name may have more bytes than an index entry holds. */
     nameKey: text().notNull(),
     description: text().notNull(),
     creatorId: linkedMember(),

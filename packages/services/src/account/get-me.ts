@@ -1,8 +1,9 @@
-import { Refusal, type Deletion, type Me } from "@isego/contract";
+import { Refusal, type Me } from "@isego/contract";
 import { accounts, deletionRequests, entitlements, members, prepared } from "@isego/database";
 import { and, desc, eq } from "drizzle-orm";
 import type { Call } from "../core";
 import { param, seenBy } from "../core/sql";
+import { presentDeletion } from "../deletion/present-deletion";
 import { entitlementHolds, isSworn, pendingDeletionOf, runningSuspension } from "../standing";
 
 const findMe = prepared((db) =>
@@ -28,15 +29,6 @@ const findMe = prepared((db) =>
     .orderBy(desc(entitlements.expiresAt))
     .limit(1),
 );
-
-function presentDeletion(request: typeof deletionRequests.$inferSelect): Deletion {
-  return {
-    state: request.state,
-    requestedAt: request.requestedAt.toISOString(),
-    completesAt: request.completesAt.toISOString(),
-    eraseContent: request.eraseContent,
-  };
-}
 
 export async function getMe(call: Call): Promise<Me> {
   const [row] = await findMe(call.db, seenBy(call));

@@ -1,0 +1,2 @@
+export { cancelDeletion } from "./cancel-deletion";
+export { requestDeletion } from "./request-deletion";

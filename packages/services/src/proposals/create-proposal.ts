@@ -1,0 +1,56 @@
+import { invalidInput, proposalRules, type CheckedInput, type Proposal } from "@isego/contract";
+import { onlyRow, prepared, proposals, transaction } from "@isego/database";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { and, eq, sql } from "drizzle-orm";
+import type { Call } from "../core";
+import { lockMembers } from "../core/lock-members";
+import { param } from "../core/sql";
+import { spendQuota } from "../quotas";
+import { requireMembership } from "../spaces/get-space";
+import { getProposal } from "./get-proposals";
+
+const findEarlier = prepared((db) =>
+  db
+    .select({ id: proposals.id })
+    .from(proposals)
+    .where(
+      and(
+        eq(proposals.authorId, param.viewerId),
+        eq(proposals.idempotencyKey, sql.placeholder("key")),
+      ),
+    ),
+);
+
+function requireFairDeadline(closesAt: Date, now: Date): void {
+  // To the nearest minute, so that "in one hour" still holds when the call arrives.
+  const hours = differenceInMinutes(closesAt, now, { roundingMethod: "round" }) / 60;
+  if (hours < proposalRules.minHours || hours > proposalRules.maxDays * 24) {
+    throw invalidInput({ closesAt: "out_of_range" });
+  }
+}
+
+export async function createProposal(
+  call: Call,
+  { id: spaceId, ...input }: CheckedInput<"createProposal">,
+): Promise<Proposal> {
+  const { db, clock, viewer } = call;
+  const now = clock.now();
+  const closesAt = new Date(input.closesAt);
+
+  const proposal = await transaction(db, async (tx) => {
+    await lockMembers(tx, viewer.id);
+    const [earlier] = await findEarlier(tx, { viewerId: viewer.id, key: input.idempotencyKey });
+    if (earlier) return earlier;
+
+    await requireMembership(tx, viewer.id, spaceId);
+    requireFairDeadline(closesAt, now);
+    await spendQuota(tx, "proposals", viewer.id, now);
+    const tally = input.options.map(() => 0);
+    const added = await tx
+      .insert(proposals)
+      .values({ ...input, spaceId, authorId: viewer.id, tally, closesAt, createdAt: now })
+      .returning({ id: proposals.id });
+    return onlyRow(added);
+  });
+  return getProposal(call, proposal);
+}
