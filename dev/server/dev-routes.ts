@@ -3,6 +3,7 @@ import { parseInput } from "@isego/contract";
 import express, { type Router } from "express";
 import { z } from "zod";
 import type { DevServices } from "./dev-services";
+import { storeRoutes } from "./store-routes";
 
 const TEN_YEARS_IN_MINUTES = 10 * 366 * 24 * 60;
 
@@ -27,6 +28,8 @@ export function devRoutes(services: DevServices, jobs: JobTimer): Router {
     await jobs.runDue();
     response.json({ now: clock.now() });
   });
+
+  router.use(storeRoutes(services, jobs));
 
   return router.use(answerErrors(services));
 }

@@ -68,6 +68,9 @@ CREATE TABLE "entitlements" (
 	"active" boolean NOT NULL,
 	"expires_at" timestamp (3) with time zone,
 	"will_renew" boolean DEFAULT false NOT NULL,
+	"sandbox" boolean DEFAULT false NOT NULL,
+	"replaced" boolean DEFAULT false NOT NULL,
+	"checked_at" timestamp (3) with time zone,
 	"due_at" timestamp (3) with time zone
 );
 --> statement-breakpoint

@@ -25,6 +25,7 @@ const entitlement = z
     active: z.boolean(),
     expiresAt: instant.nullable(),
     storeTransactionId: z.string().nullable(),
+    /** True also beside lifetime, while an earlier subscription has yet to be cancelled. */
     willRenew: z.boolean().nullable(),
   })
   .meta({ id: "Entitlement" });

@@ -15,6 +15,11 @@ export const entitlements = pgTable(
     active: boolean().notNull(),
     expiresAt: instant(),
     willRenew: boolean().notNull().default(false),
+    sandbox: boolean().notNull().default(false),
+    /** A later subscription took over from it, so it is over whatever the store says of it. */
+    replaced: boolean().notNull().default(false),
+    /** When the store was asked for that word. */
+    checkedAt: instant(),
     /** When to ask the store again. */
     dueAt: instant(),
   },

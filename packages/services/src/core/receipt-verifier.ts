@@ -1,19 +1,35 @@
 import type { Product } from "@isego/contract";
 
-/** A purchase as its store now describes it. */
-export interface VerifiedPurchase {
+/** What it takes to ask a store about a purchase. */
+export interface PurchaseKey {
+  /** The same through every renewal. */
   storeTransactionId: string;
   product: Product;
-  active: boolean;
-  expiresAt: Date | null;
+  /** Made in the store's sandbox, where nothing is paid. */
+  sandbox: boolean;
 }
 
+/** A purchase as its store now describes it. */
+export interface VerifiedPurchase extends PurchaseKey {
+  active: boolean;
+  /** Null for lifetime. During a grace period, the end of that. */
+  expiresAt: Date | null;
+  willRenew: boolean;
+  /** The member whom the app named when buying. One made outside the app may name nobody. */
+  buyerId?: string;
+  /** The `storeTransactionId` of an earlier subscription that this one took over from. */
+  replaces?: string;
+}
+
+/** Both calls ask the store. They give null if it disowns the purchase, and reject if it is away. */
 export interface ReceiptVerifier {
-  /** Null when the store disowns the receipt. Rejects when the store can't be asked. */
   verify(receipt: string): Promise<VerifiedPurchase | null>;
+  lookUp(key: PurchaseKey): Promise<VerifiedPurchase | null>;
 }
 
 export interface Stores {
   /** By the store's name. A store that has no verifier is refused. */
   verifiers: ReadonlyMap<string, ReceiptVerifier>;
+  /** The only members whose sandbox purchases count: the stores' reviewers, and testers. */
+  sandboxMemberIds?: readonly string[];
 }

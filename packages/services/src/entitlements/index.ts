@@ -1,0 +1,3 @@
+export { claimEntitlement } from "./claim-entitlement";
+export { getEntitlement } from "./get-entitlement";
+export { recheckEntitlements } from "./recheck-entitlements";
