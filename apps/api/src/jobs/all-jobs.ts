@@ -2,6 +2,7 @@ import type { Job } from "@isego/services";
 import { clearExpiredSignIns } from "@isego/services/auth";
 import { recheckEntitlements } from "@isego/services/entitlements";
 import { closeProposals } from "@isego/services/proposals";
+import { readPushReceipts, sendPushes } from "@isego/services/push";
 import { clearSpentQuotas } from "@isego/services/quotas";
 
 export const allJobs: Job[] = [
@@ -9,4 +10,7 @@ export const allJobs: Job[] = [
   clearSpentQuotas,
   closeProposals,
   recheckEntitlements,
+  // Last, so that one pass also sends what the jobs above have queued.
+  readPushReceipts,
+  sendPushes,
 ];

@@ -1,8 +1,9 @@
 import { pushTopicOf } from "@isego/contract";
-import { members, mutedConversations, newId, preparedSql, type Transaction } from "@isego/database";
-import { eq, sql } from "drizzle-orm";
-import { existsIn, param } from "../core/sql";
+import { members, newId, preparedSql, type Transaction } from "@isego/database";
+import { sql } from "drizzle-orm";
+import { param } from "../core/sql";
 import { isSilenced } from "../visibility";
+import { hasMutedConversation } from "./is-shown";
 
 export type NotifiedEvent =
   | { kind: "reply" | "mention"; actorId: string; postId: string; commentId?: string }
@@ -30,7 +31,7 @@ const insertWithPushes = preparedSql(sql`
     join members on members.id = wanted.recipient_id
     where members.id is distinct from ${value("actorId")}
       and not ${isSilenced(value("actorId"), members.id)}
-      and not ${existsIn(mutedConversations, eq(mutedConversations.memberId, members.id), eq(mutedConversations.postId, value("postId")))}
+      and not ${hasMutedConversation(members.id, value("postId"))}
     on conflict do nothing
     returning id, recipient_id
   )

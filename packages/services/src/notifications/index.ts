@@ -1,0 +1,3 @@
+export { getBadges } from "./get-badges";
+export { markRead } from "./mark-read";
+export { getNotification, listNotifications } from "./read-notifications";

@@ -1,0 +1,44 @@
+import { comments, jurySeats, mutedConversations, notifications, posts } from "@isego/database";
+import { eq, isNull, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { existsIn } from "../core/sql";
+import { isListed, isSilenced } from "../visibility";
+
+const { recipientId } = notifications;
+
+export function hasMutedConversation(memberId: SQLWrapper, postId: SQLWrapper): SQL<boolean> {
+  return existsIn(
+    mutedConversations,
+    eq(mutedConversations.memberId, memberId),
+    eq(mutedConversations.postId, postId),
+  );
+}
+
+export const recipientIsJuror: SQL<boolean> = existsIn(
+  jurySeats,
+  eq(jurySeats.caseId, notifications.caseId),
+  eq(jurySeats.jurorId, recipientId),
+  isNull(jurySeats.replacedAt),
+);
+
+const commentStands = existsIn(
+  comments,
+  eq(comments.id, notifications.commentId),
+  isListed(comments, recipientId),
+);
+
+// Unlike a comment, a post can be edited, and lose its mention.
+const postStillMentions = existsIn(
+  posts,
+  eq(posts.id, notifications.postId),
+  isListed(posts, recipientId),
+  sql`strpos(${posts.text}, '<@' || ${recipientId} || '>') > 0`,
+);
+
+/** The `notifications` row at hand still has something to tell. List, badge and push all ask. */
+export const isShown: SQL<boolean> = sql`case
+  when ${notifications.postId} is not null then
+    not ${hasMutedConversation(recipientId, notifications.postId)}
+    and case when ${notifications.commentId} is null then ${postStillMentions} else ${commentStands} end
+  when ${notifications.kind} = 'follow' then not ${isSilenced(notifications.actorId, recipientId)}
+  when ${notifications.kind} = 'summons' then ${recipientIsJuror}
+  else true end`;
