@@ -45,9 +45,12 @@ CREATE TABLE "comments" (
 	"author_id" uuid,
 	"post_id" uuid NOT NULL,
 	"parent_id" uuid,
+	"reply_to_id" uuid,
+	"path" uuid[] NOT NULL,
 	"depth" smallint NOT NULL,
 	"reply_count" integer DEFAULT 0 NOT NULL,
-	CONSTRAINT "comments_depth" CHECK (depth between 0 and 2)
+	CONSTRAINT "comments_depth" CHECK (depth between 0 and 2),
+	CONSTRAINT "comments_path" CHECK (cardinality(path) = depth + 1 and path[depth + 1] = id and path[depth] is not distinct from parent_id)
 );
 --> statement-breakpoint
 CREATE TABLE "deletion_requests" (
@@ -295,6 +298,7 @@ ALTER TABLE "cases" ADD CONSTRAINT "cases_charter_version_id_charter_versions_id
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_parent_id_comments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."comments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_reply_to_id_comments_id_fk" FOREIGN KEY ("reply_to_id") REFERENCES "public"."comments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_members_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -343,6 +347,8 @@ CREATE INDEX "cases_author_id_created_at_id_index" ON "cases" USING btree ("auth
 CREATE INDEX "cases_due_at_index" ON "cases" USING btree ("due_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "comments_author_id_idempotency_key_index" ON "comments" USING btree ("author_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "comments_author_id_created_at_id_index" ON "comments" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_top_level" ON "comments" USING btree ("post_id","path") WHERE depth = 0 and (state in ('visible', 'under_review') or reply_count > 0);--> statement-breakpoint
+CREATE INDEX "comments_replies" ON "comments" USING btree ("path") WHERE depth > 0 and (state in ('visible', 'under_review') or reply_count > 0);--> statement-breakpoint
 CREATE INDEX "deletion_requests_member_id_index" ON "deletion_requests" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "deletion_requests_one_pending" ON "deletion_requests" USING btree ("member_id") WHERE state = 'pending';--> statement-breakpoint
 CREATE INDEX "deletion_requests_completes_at_index" ON "deletion_requests" USING btree ("completes_at") WHERE state = 'pending';--> statement-breakpoint
@@ -358,6 +364,7 @@ CREATE INDEX "members_created_at_id_index" ON "members" USING btree ("created_at
 CREATE INDEX "members_search_terms_index" ON "members" USING gin ("search_terms");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_recipient_id_event_key_index" ON "notifications" USING btree ("recipient_id","event_key");--> statement-breakpoint
 CREATE INDEX "notifications_recipient_id_created_at_id_index" ON "notifications" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("recipient_id","created_at","id") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "oaths_member_id_charter_version_id_index" ON "oaths" USING btree ("member_id","charter_version_id");--> statement-breakpoint
 CREATE INDEX "post_revisions_post_id_created_at_id_index" ON "post_revisions" USING btree ("post_id","created_at","id");--> statement-breakpoint

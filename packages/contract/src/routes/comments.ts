@@ -10,6 +10,7 @@ const comment = item
     /** Whom it answers, where that comment was too deep to be its parent. */
     replyTo: author.nullable(),
     depth: count.max(maxCommentDepth),
+    /** The rows that the thread shows beneath it, at any depth, placeholders included. */
     replyCount: count,
     /** The viewer has muted or blocked its author, so the app folds it. */
     muted: z.boolean(),
@@ -34,7 +35,15 @@ export const commentRoutes = defineRoutes({
       repliesPerBranch: z.coerce.number<number>().int().min(0).max(pageSize.max).optional(),
     }),
   },
-  listReplies: { ...commentList, path: "/comments/:id/replies", summary: "A comment's replies" },
+  listReplies: {
+    ...commentList,
+    path: "/comments/:id/replies",
+    summary: "Everything beneath a comment, flat, in reading order",
+    query: pageQuery.extend({
+      /** Start just past this comment, even if it was deleted since. A `cursor` wins over it. */
+      after: id.optional(),
+    }),
+  },
   listMemberComments: {
     ...commentList,
     path: "/members/:id/comments",

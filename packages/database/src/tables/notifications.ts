@@ -1,4 +1,5 @@
 import { notificationKinds } from "@isego/contract";
+import { sql } from "drizzle-orm";
 import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId } from "../columns";
 import { cases } from "./cases";
@@ -26,6 +27,9 @@ export const notifications = pgTable(
   (table) => [
     uniqueIndex().on(table.recipientId, table.eventKey),
     index().on(table.recipientId, table.createdAt, table.id),
+    index("notifications_unread")
+      .on(table.recipientId, table.createdAt, table.id)
+      .where(sql`read_at is null`),
     index().on(table.actorId),
   ],
 );
