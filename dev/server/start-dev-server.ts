@@ -7,6 +7,7 @@ import cors from "cors";
 import express from "express";
 import { devRoutes } from "./dev-routes";
 import { createDevServices, type DevServices } from "./dev-services";
+import { devSite } from "./dev-site";
 
 // The browser preview is served from another port of this machine. A phone needs no CORS.
 const PREVIEW_ORIGINS = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -45,7 +46,7 @@ export async function startDevServer({
 
   app.use(cors({ origin: PREVIEW_ORIGINS, exposedHeaders: ["Date", "Retry-After"], maxAge: 7200 }));
   app.use("/dev", devRoutes(services, jobs));
-  app.use(createApp(services, { publicUrl: url }));
+  app.use(createApp(services, devSite(url)));
 
   return {
     url,

@@ -1,5 +1,6 @@
-export { createApp, type Site } from "./http/create-app";
+export { createApp } from "./http/create-app";
 export { answerErrors } from "./http/answer-errors";
 export { createJobTimer, type JobTimer } from "./jobs/job-timer";
 export { createLog } from "./log";
 export { prepareDatabase } from "./prepare-database";
+export type { Site } from "./site";

@@ -24,5 +24,6 @@ export * from "./routes/search";
 export * from "./routes/spaces";
 export * from "./shapes";
 export * from "./text/check-text";
+export { emailAddress } from "./text/credentials";
 export * from "./text/mentions";
 export * from "./text/sameness-key";

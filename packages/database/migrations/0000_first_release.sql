@@ -256,7 +256,7 @@ CREATE TABLE "sessions" (
 );
 --> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"challenge_hash" text PRIMARY KEY NOT NULL,
 	"email" text NOT NULL,
 	"code_hash" text NOT NULL,
 	"password_hash" text,

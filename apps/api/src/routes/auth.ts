@@ -1,5 +1,11 @@
 import type { authRoutes } from "@isego/contract";
-import { signOut } from "@isego/services/auth";
+import { requestCode, signIn, signOut, signUp, verifyCode } from "@isego/services/auth";
 import type { Handlers } from "../http/bind-routes";
 
-export const authHandlers: Partial<Handlers<typeof authRoutes>> = { signOut };
+export const authHandlers: Handlers<typeof authRoutes> = {
+  signUp,
+  requestCode,
+  verifyCode,
+  signIn,
+  signOut,
+};

@@ -1,12 +1,8 @@
 import { z } from "zod";
-import { passwordLength } from "../limits";
 import { localeInput } from "../locales";
 import { defineRoutes } from "../route";
 import { id } from "../shapes";
-
-const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
-const newPassword = z.string().min(passwordLength.min).max(passwordLength.max);
-const code = z.string().max(40);
+import { emailAddress as email, mailedCode, newPassword, password } from "../text/credentials";
 
 const challenge = z.object({ challengeId: id });
 const session = z.object({ token: z.string() });
@@ -35,7 +31,7 @@ export const authRoutes = defineRoutes({
     path: "/auth/verify",
     summary: "Trade a mailed code for a session",
     access: "anyone",
-    body: z.object({ challengeId: id, code, newPassword: newPassword.optional() }),
+    body: z.object({ challengeId: id, code: mailedCode, newPassword: newPassword.optional() }),
     response: session,
   },
   signIn: {
@@ -43,7 +39,7 @@ export const authRoutes = defineRoutes({
     path: "/auth/signin",
     summary: "Trade a password for a session",
     access: "anyone",
-    body: z.object({ email, password: z.string() }),
+    body: z.object({ email, password }),
     response: session,
   },
   signOut: {

@@ -7,7 +7,7 @@ export const quotaUses = pgTable(
   "quota_uses",
   {
     id: bigint({ mode: "number" }).primaryKey().generatedAlwaysAsIdentity(),
-    /** A member's id, or the hash of an email address. */
+    /** A member's id, or the hash of an email or network address. */
     subject: text().notNull(),
     quota: text().$type<QuotaName>().notNull(),
     expiresAt: instant().notNull(),

@@ -1,27 +1,24 @@
-import { hash, randomBytes } from "node:crypto";
+import { randomBytes } from "node:crypto";
 import { members, prepared, sessions, type Queryable } from "@isego/database";
 import { addHours } from "date-fns/addHours";
 import { and, eq, gt, sql } from "drizzle-orm";
 import type { Call, Services, Viewer } from "../core";
 import { param } from "../core/sql";
 import { isCitizen, isSworn, runningSuspension } from "../standing";
+import { digest } from "./digest";
 
 const TOKEN_BYTES = 32;
 const IDLE_HOURS = 90 * 24;
 
-const hashToken = (token: string): string => hash("sha256", token, "base64url");
-
 /** Gives the new session's token. Only its hash is kept. */
 export async function openSession(db: Queryable, memberId: string, now: Date): Promise<string> {
   const token = randomBytes(TOKEN_BYTES).toString("base64url");
-  await db
-    .insert(sessions)
-    .values({
-      memberId,
-      tokenHash: hashToken(token),
-      createdAt: now,
-      expiresAt: addHours(now, IDLE_HOURS),
-    });
+  await db.insert(sessions).values({
+    memberId,
+    tokenHash: digest(token),
+    createdAt: now,
+    expiresAt: addHours(now, IDLE_HOURS),
+  });
   return token;
 }
 
@@ -45,7 +42,7 @@ const findSession = prepared((db) =>
 /** The member behind a token, with their standing now. Using a session keeps it alive. */
 export async function findViewer({ db, clock }: Services, token: string): Promise<Viewer | null> {
   const now = clock.now();
-  const [session] = await findSession(db, { tokenHash: hashToken(token), now });
+  const [session] = await findSession(db, { tokenHash: digest(token), now });
   if (!session) return null;
 
   const { expiresAt, ...viewer } = session;

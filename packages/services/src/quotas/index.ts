@@ -1,2 +1,2 @@
 export { clearSpentQuotas } from "./clear-spent-quotas";
-export { spendQuota } from "./spend-quota";
+export { refundQuota, requireQuotaLeft, spendQuota } from "./spend-quota";

@@ -1,0 +1,12 @@
+import type { Services } from "../core";
+import { requireQuotaLeft, spendQuota } from "../quotas";
+import { forAddress } from "./addresses";
+import { digest } from "./digest";
+
+/** Refuses a network that has made too many sign-in calls, whichever processes served them. */
+export async function countSignInCall({ db, clock }: Services, network: string): Promise<void> {
+  const now = clock.now();
+  // A flood is turned away here, before it can queue for the lock.
+  await requireQuotaLeft(db, "signInCalls", digest(network), now);
+  await forAddress(db, network, (tx) => spendQuota(tx, "signInCalls", digest(network), now));
+}
