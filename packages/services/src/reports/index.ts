@@ -1,0 +1,2 @@
+export { createReport } from "./create-report";
+export { listMyReports } from "./my-reports";
