@@ -371,9 +371,9 @@ CREATE INDEX "post_revisions_post_id_created_at_id_index" ON "post_revisions" US
 CREATE INDEX "post_search_entries_search_terms_index" ON "post_search_entries" USING gin ("search_terms");--> statement-breakpoint
 CREATE INDEX "post_search_entries_created_at_post_id_index" ON "post_search_entries" USING btree ("created_at","post_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "posts_author_id_idempotency_key_index" ON "posts" USING btree ("author_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
-CREATE INDEX "posts_created_at_id_index" ON "posts" USING btree ("created_at","id") WHERE state in ('visible', 'under_review');--> statement-breakpoint
-CREATE INDEX "posts_author_id_created_at_id_index" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "posts_space_id_created_at_id_index" ON "posts" USING btree ("space_id","created_at","id") WHERE space_id is not null and state in ('visible', 'under_review');--> statement-breakpoint
+CREATE INDEX "posts_newest" ON "posts" USING btree ("created_at","id","author_id","space_id","state") WHERE state in ('visible', 'under_review');--> statement-breakpoint
+CREATE INDEX "posts_by_author" ON "posts" USING btree ("author_id","created_at","id","state");--> statement-breakpoint
+CREATE INDEX "posts_by_space" ON "posts" USING btree ("space_id","created_at","id","author_id","state") WHERE space_id is not null and state in ('visible', 'under_review');--> statement-breakpoint
 CREATE INDEX "proposal_votes_member_id_index" ON "proposal_votes" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "proposals_author_id_idempotency_key_index" ON "proposals" USING btree ("author_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "proposals_space_id_created_at_id_index" ON "proposals" USING btree ("space_id","created_at","id");--> statement-breakpoint

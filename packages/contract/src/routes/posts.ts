@@ -37,7 +37,16 @@ const postList = {
 } as const;
 
 export const postRoutes = defineRoutes({
-  listFeed: { ...postList, path: "/feed", summary: "Own, followed and joined Spaces' posts" },
+  listFeed: {
+    ...postList,
+    path: "/feed",
+    summary: "Own, followed and joined Spaces' posts",
+    query: pageQuery.extend({
+      until: instant
+        .optional()
+        .meta({ description: "Without a cursor, leaves out what is newer than this" }),
+    }),
+  },
   listDiscover: { ...postList, path: "/discover", summary: "Everyone's posts" },
   listMemberPosts: { ...postList, path: "/members/:id/posts", summary: "A member's posts" },
   listSpacePosts: { ...postList, path: "/spaces/:id/posts", summary: "A Space's posts" },

@@ -23,10 +23,13 @@ export const posts = pgTable(
     uniqueIndex()
       .on(table.authorId, table.idempotencyKey)
       .where(sql`idempotency_key is not null`),
-    index().on(table.createdAt, table.id).where(live),
-    index().on(table.authorId, table.createdAt, table.id),
-    index()
-      .on(table.spaceId, table.createdAt, table.id)
+    // The columns after the id are those that lists filter by, so they pick from an index alone.
+    index("posts_newest")
+      .on(table.createdAt, table.id, table.authorId, table.spaceId, table.state)
+      .where(live),
+    index("posts_by_author").on(table.authorId, table.createdAt, table.id, table.state),
+    index("posts_by_space")
+      .on(table.spaceId, table.createdAt, table.id, table.authorId, table.state)
       .where(sql`space_id is not null and ${live}`),
   ],
 );

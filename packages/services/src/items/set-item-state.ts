@@ -6,6 +6,9 @@ import { itemTables, type LockedItem } from "./lock-item";
 type StateChange =
   { state: "visible" | "under_review" | "deleted" } | { state: "hidden"; hiddenUnder: string };
 
+/** What is left of a deleted post or comment. */
+export const deletedItem = { state: "deleted" as const, text: null, links: [], hiddenUnder: null };
+
 async function withdrawPost(tx: Transaction, { id, authorId }: LockedItem): Promise<void> {
   await tx.delete(postSearchEntries).where(eq(postSearchEntries.postId, id));
   if (authorId === null) return;
@@ -30,7 +33,7 @@ export async function setItemState(
   const table = itemTables[item.type];
   await tx
     .update(table)
-    .set(deleting ? { ...change, text: null, links: [], hiddenUnder: null } : change)
+    .set(deleting ? deletedItem : change)
     .where(eq(table.id, item.id));
 
   if (item.live && (deleting || change.state === "hidden")) {

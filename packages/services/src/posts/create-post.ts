@@ -9,7 +9,7 @@ import { findLinks } from "../items/find-links";
 import { notify } from "../notifications/notify";
 import { spendQuota } from "../quotas";
 import { searchTermsOf } from "../search/terms";
-import { requireMembership } from "../spaces/require-membership";
+import { requireMembership } from "../spaces/get-space";
 import { getWrittenPost } from "./get-post";
 
 const value = sql.placeholder;

@@ -15,8 +15,8 @@ const findAnyPost = prepared((db) => db.select(postColumns).from(posts).where(is
 const findPost = prepared((db) =>
   db.select(postColumns).from(posts).where(and(isAskedFor, canOpenPost)),
 );
-const findPostId = prepared((db) =>
-  db.select({ id: posts.id }).from(posts).where(and(isAskedFor, canOpenPost)),
+const findAccess = prepared((db) =>
+  db.select({ readable: postColumns.readable }).from(posts).where(and(isAskedFor, canOpenPost)),
 );
 
 export async function getPost(call: Call, { id }: { id: string }): Promise<Post> {
@@ -32,6 +32,12 @@ export async function getWrittenPost(call: Call, id: string): Promise<Post> {
 
 /** Refuses exactly where `getPost` does. */
 export async function requirePost(db: Queryable, id: string, viewerId: string): Promise<void> {
-  const [post] = await findPostId(db, { id, viewerId });
+  const [post] = await findAccess(db, { id, viewerId });
   if (!post) throw new Refusal("not_found");
+}
+
+/** Refuses a placeholder too. */
+export async function requireReadablePost({ db, viewer }: Call, id: string): Promise<void> {
+  const [post] = await findAccess(db, { id, viewerId: viewer.id });
+  if (!post?.readable) throw new Refusal("not_found");
 }

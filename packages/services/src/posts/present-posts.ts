@@ -12,20 +12,18 @@ import { existsIn, param } from "../core/sql";
 import { itemColumns } from "../items/item-columns";
 import { itemPresenter, type ItemRow } from "../items/item-presenter";
 
-export const reactionCounts = {
-  agree: posts.agreeCount,
-  disagree: posts.disagreeCount,
-  insightful: posts.insightfulCount,
-  thanks: posts.thanksCount,
-} satisfies Record<ReactionKind, unknown>;
-
 /** Select these from `posts`, and hand the rows to `presentPosts`. */
 export const postColumns = {
   ...itemColumns(posts),
   space: sql<Post["space"]>`(select json_build_object('id', spaces.id, 'name', spaces.name)
     from ${spaces} where ${eq(spaces.id, posts.spaceId)})`,
   editedAt: posts.editedAt,
-  reactions: reactionCounts,
+  reactions: {
+    agree: posts.agreeCount,
+    disagree: posts.disagreeCount,
+    insightful: posts.insightfulCount,
+    thanks: posts.thanksCount,
+  },
   myReaction: sql<ReactionKind | null>`(select kind from ${reactions}
     where ${eq(reactions.memberId, param.viewerId)} and ${eq(reactions.postId, posts.id)})`,
   commentCount: posts.commentCount,
@@ -41,7 +39,7 @@ export const postColumns = {
   ),
 };
 
-export interface PostRow extends ItemRow, Omit<Post, keyof ItemRow | "mentions" | "editedAt"> {
+interface PostRow extends ItemRow, Omit<Post, keyof ItemRow | "mentions" | "editedAt"> {
   editedAt: Date | null;
 }
 

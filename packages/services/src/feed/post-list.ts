@@ -1,0 +1,34 @@
+import type { Page, PageQuery, Post } from "@isego/contract";
+import { posts, prepared } from "@isego/database";
+import { eq, type SQL } from "drizzle-orm";
+import type { Call } from "../core";
+import { newestFirst, toPage } from "../core/paging";
+import { seenBy } from "../core/sql";
+import { postColumns, presentPosts } from "../posts/present-posts";
+import { pickedPage, type Timeline } from "./picks";
+
+export const postTimeline: Timeline = { table: posts, id: posts.id, time: posts.createdAt };
+
+/** `values` fills the placeholders that are the picks' own. */
+export type PostList = (call: Call, query: PageQuery, values?: object) => Promise<Page<Post>>;
+
+export function postList(picks: SQL): PostList {
+  const findPage = prepared((db) =>
+    db
+      .select({ ...postColumns, listedAt: pickedPage.listedAt })
+      .from(posts)
+      .innerJoin(pickedPage.of(picks), eq(posts.id, pickedPage.id))
+      .orderBy(pickedPage.order),
+  );
+  return async (call, query, values) => {
+    const rows = await findPage(call.db, {
+      ...seenBy(call),
+      ...newestFirst.values(query),
+      ...values,
+    });
+    const page = toPage(rows, query.limit, ({ id, listedAt }) =>
+      newestFirst.position({ id, createdAt: new Date(listedAt) }),
+    );
+    return { ...page, items: await presentPosts(call.db, page.items) };
+  };
+}

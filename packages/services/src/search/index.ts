@@ -1,0 +1,4 @@
+export { getSuggestions } from "./get-suggestions";
+export { searchMembers, searchPosts, searchSpaces } from "./search";
+export { searchMentions } from "./search-mentions";
+export { searchTermsOf } from "./terms";
