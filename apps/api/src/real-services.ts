@@ -1,20 +1,19 @@
 import { connect } from "@isego/database";
 import type { Services } from "@isego/services";
 import { createLog } from "./log";
+import { createExpoPushSender } from "./outside/expo-push";
 import { createSmtpMailer } from "./outside/smtp-mailer";
 import type { Settings } from "./settings";
 
 /** The world as the release meets it. The server and the keeper's commands share it. */
 export function createRealServices(settings: Settings): Services {
+  const log = createLog("info");
   return {
     db: connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
     clock: { now: () => new Date() },
-    log: createLog("info"),
+    log,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    pushSender: {
-      send: (messages) => Promise.resolve(messages.map(() => ({ failure: "retry" }))),
-      readReceipts: () => Promise.resolve(new Map()),
-    },
+    pushSender: createExpoPushSender({ log, accessToken: settings.EXPO_ACCESS_TOKEN }),
     stores: { verifiers: new Map() },
   };
 }

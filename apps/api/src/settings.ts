@@ -40,6 +40,8 @@ const settings = z.object({
   ),
   MAIL_FROM: email,
 
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+
   OPERATOR_NAME: z.string(),
   OPERATOR_EMAIL: email,
   OPERATOR_ADDRESS: z.string().optional(),
