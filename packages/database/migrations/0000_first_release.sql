@@ -347,6 +347,7 @@ CREATE INDEX "cases_author_id_created_at_id_index" ON "cases" USING btree ("auth
 CREATE INDEX "cases_due_at_index" ON "cases" USING btree ("due_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "comments_author_id_idempotency_key_index" ON "comments" USING btree ("author_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "comments_author_id_created_at_id_index" ON "comments" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_post_id_created_at_index" ON "comments" USING btree ("post_id","created_at");--> statement-breakpoint
 CREATE INDEX "comments_top_level" ON "comments" USING btree ("post_id","path") WHERE depth = 0 and (state in ('visible', 'under_review') or reply_count > 0);--> statement-breakpoint
 CREATE INDEX "comments_replies" ON "comments" USING btree ("path") WHERE depth > 0 and (state in ('visible', 'under_review') or reply_count > 0);--> statement-breakpoint
 CREATE INDEX "deletion_requests_member_id_index" ON "deletion_requests" USING btree ("member_id");--> statement-breakpoint

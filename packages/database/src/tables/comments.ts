@@ -34,6 +34,7 @@ export const comments = pgTable(
       .on(table.authorId, table.idempotencyKey)
       .where(sql`idempotency_key is not null`),
     index().on(table.authorId, table.createdAt, table.id),
+    index().on(table.postId, table.createdAt),
     index("comments_top_level")
       .on(table.postId, table.path)
       .where(sql`depth = 0 and ${inThread}`),

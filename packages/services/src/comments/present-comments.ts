@@ -8,14 +8,15 @@ import { authorOf } from "../standing";
 import { isReadable, isSilenced } from "../visibility";
 
 const answered = alias(comments, "answered");
+const answeredAuthor = sql`(select ${authorOf(answered.authorId)} from ${comments} answered
+  where ${eq(answered.id, comments.replyToId)} and ${isReadable(answered)})`;
 
 /** Select these from `comments`, and hand the rows to `presentComments`. */
 export const commentColumns = {
   ...itemColumns(comments),
   postId: comments.postId,
   parentId: comments.parentId,
-  replyTo: sql<Author | null>`(select ${authorOf(answered.authorId)} from ${comments} answered
-    where ${eq(answered.id, comments.replyToId)} and ${isReadable(answered)})`,
+  replyTo: sql<Author | null>`case when ${comments.replyToId} is not null then ${answeredAuthor} end`,
   depth: comments.depth,
   replyCount: comments.replyCount,
   muted: isSilenced(comments.authorId),

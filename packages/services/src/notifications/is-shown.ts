@@ -1,7 +1,8 @@
+import { mentionToken } from "@isego/contract";
 import { comments, jurySeats, mutedConversations, notifications, posts } from "@isego/database";
-import { eq, isNull, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { eq, isNull, not, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { existsIn } from "../core/sql";
-import { isListed, isSilenced } from "../visibility";
+import { isListed, isLive, isReadable, isSilenced } from "../visibility";
 
 const { recipientId } = notifications;
 
@@ -20,10 +21,19 @@ export const recipientIsJuror: SQL<boolean> = existsIn(
   isNull(jurySeats.replacedAt),
 );
 
+// A post's jurors can't open its thread, so a comment there would lead nowhere.
+const threadIsWithheld = existsIn(
+  posts,
+  eq(posts.id, notifications.postId),
+  isLive(posts),
+  not(isReadable(posts, recipientId)),
+);
+
 const commentStands = existsIn(
   comments,
   eq(comments.id, notifications.commentId),
   isListed(comments, recipientId),
+  not(threadIsWithheld),
 );
 
 // Unlike a comment, a post can be edited, and lose its mention.
@@ -31,7 +41,7 @@ const postStillMentions = existsIn(
   posts,
   eq(posts.id, notifications.postId),
   isListed(posts, recipientId),
-  sql`strpos(${posts.text}, '<@' || ${recipientId} || '>') > 0`,
+  sql`strpos(${posts.text}, format(${mentionToken("%s")}, ${recipientId})) > 0`,
 );
 
 /** The `notifications` row at hand still has something to tell. List, badge and push all ask. */
