@@ -55,7 +55,7 @@ describe("the draw", () => {
     }
 
     expect(new Set(juries.flat())).toEqual(new Set(idsOf(eligible)));
-    // 200 seats each, with a standard deviation of 10: a fair draw fails once in 10^10 runs.
+    // 200 seats each, with a standard deviation of 10: a fair draw fails under 1 run in 10^10.
     for (const citizen of eligible) {
       const seats = juries.filter((jury) => jury.includes(citizen.id)).length;
       expect(Math.abs(seats - 200)).toBeLessThanOrEqual(70);

@@ -1,6 +1,7 @@
 import {
   advisoryLock,
   deletionRequests,
+  entitlements,
   follows,
   jurySeats,
   members,
@@ -10,7 +11,13 @@ import {
 } from "@isego/database";
 import { and, eq, gt, isNull, not, sql } from "drizzle-orm";
 import { existsIn, param } from "../core/sql";
-import { isCitizen, isSworn, pendingDeletionOf, runningSuspension } from "../standing";
+import {
+  entitlementHolds,
+  isCitizen,
+  isSworn,
+  pendingDeletionOf,
+  runningSuspension,
+} from "../standing";
 import type { CaseRow } from "./case-row";
 import { startOfRest } from "./timetable";
 
@@ -34,15 +41,25 @@ const exclusions = [
   existsIn(jurySeats, eq(jurySeats.jurorId, members.id), eq(jurySeats.caseId, param.id)),
 ];
 
-const pickEligible = prepared((db) =>
-  db
-    .select({ id: members.id })
-    .from(members)
-    .where(and(isActiveCitizen, ...exclusions.map(not)))
-    // Unlike random(), this reads the system's secure random source.
-    .orderBy(sql`gen_random_uuid()`)
-    .limit(value("wanted")),
-);
+// Shuffles all Citizens and takes the first who are eligible, so that most are never examined.
+const pickEligible = prepared((db) => {
+  // Unlike random(), this reads the system's secure random source.
+  const lot = sql`gen_random_uuid()`.as("lot");
+  const shuffled = db
+    .select({ id: entitlements.memberId, lot })
+    .from(entitlements)
+    .where(entitlementHolds)
+    .groupBy(entitlements.memberId)
+    .orderBy(lot)
+    .as("shuffled");
+  const isEligible = and(isActiveCitizen, ...exclusions.map(not));
+  return db
+    .select({ id: shuffled.id })
+    .from(shuffled)
+    .where(sql`(select ${isEligible} from ${members} where ${members.id} = ${shuffled.id})`)
+    .orderBy(shuffled.lot)
+    .limit(value("wanted"));
+});
 
 /**
  * Picks up to `wanted` of the members who may judge a case, each with the same chance. Draws take

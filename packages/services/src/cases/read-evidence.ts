@@ -23,9 +23,8 @@ const findTextAbove = preparedSql<{ text: string | null }>(sql`
   from reported join posts on posts.id = reported.post_id
   union all
   select case when ${isReadable(comments)} then comments.text end, comments.depth
-  from reported
-  join comments parent on parent.id = reported.parent_id
-  join comments on comments.id in (parent.parent_id, parent.id, reported.reply_to_id)
+  from reported join comments on comments.id = any(reported.path || reported.reply_to_id)
+  where comments.id <> reported.id
   order by depth`);
 
 /** All that a juror reads of members' writing. It is theirs to read only until the case closes. */
