@@ -1,11 +1,30 @@
 import { randomUUID } from "node:crypto";
 import { userInfo } from "node:os";
+import { OperatorError } from "@isego/api";
+import { postgresError } from "@isego/database";
 import pg from "pg";
 
-/** `DATABASE_URL`, or a database named isego on this machine, as the current user. */
-export const devDatabaseUrl: string =
-  process.env.DATABASE_URL ??
-  `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/isego`;
+const DEFAULT_NAME = "isego";
+const EXAMPLE = `postgres://user:password@localhost:5432/${DEFAULT_NAME}`;
+const NO_SUCH_DATABASE = "3D000";
+
+/** Where to look for PostgreSQL, in order. With no port given, pg takes PGPORT or 5432. */
+function addresses(): string[] {
+  const given = process.env.DATABASE_URL?.trim();
+  if (given) {
+    if (/^postgres(ql)?:\/\//.test(given) && URL.canParse(given)) return [given];
+    throw new OperatorError(`DATABASE_URL is not a PostgreSQL address: set it like ${EXAMPLE}`);
+  }
+  const user = encodeURIComponent(userInfo().username);
+  return [
+    // Homebrew and Postgres.app trust the user who installed them.
+    `postgres://${user}@127.0.0.1`,
+    // Linux packages know the user only on their socket.
+    `postgres://${user}@localhost?host=/var/run/postgresql`,
+    // A container, as it is usually started for development.
+    "postgres://postgres:postgres@127.0.0.1",
+  ];
+}
 
 const nameIn = (url: string): string => decodeURIComponent(new URL(url).pathname.slice(1));
 
@@ -13,29 +32,52 @@ function withName(url: string, name: string): string {
   return Object.assign(new URL(url), { pathname: name }).href;
 }
 
-/** A database can be made or dropped only from another one. */
-async function onServer(url: string, work: (client: pg.Client) => Promise<unknown>): Promise<void> {
-  const client = new pg.Client({
-    connectionString: withName(url, "postgres"),
-    connectionTimeoutMillis: 5000,
-  });
-  await client.connect();
+async function run(url: string, statement: string): Promise<void> {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 5000 });
   try {
-    await work(client);
+    await client.connect();
+    await client.query(statement);
   } finally {
     await client.end();
   }
 }
 
-export function createDatabaseIfMissing(url: string): Promise<void> {
-  return onServer(url, async (client) => {
-    const found = await client.query("select from pg_database where datname = $1", [nameIn(url)]);
-    if (found.rowCount === 0) {
-      await client.query(
-        `create database ${pg.escapeIdentifier(nameIn(url))} encoding 'UTF8' template template0`,
-      );
+/** A database can be made or dropped only from another one. */
+const runBeside = (url: string, statement: string): Promise<void> =>
+  run(withName(url, "postgres"), statement);
+
+async function createIfMissing(url: string): Promise<void> {
+  try {
+    await run(url, "select");
+  } catch (error) {
+    if (postgresError(error)?.code !== NO_SUCH_DATABASE) throw error;
+    const name = pg.escapeIdentifier(nameIn(url));
+    await runBeside(url, `create database ${name} encoding 'UTF8' template template0`);
+  }
+}
+
+function explain(failures: Error[]): string {
+  const refusal = failures.find(
+    (error) => !("syscall" in error || error instanceof AggregateError),
+  );
+  return refusal
+    ? `PostgreSQL did not let us in (${refusal.message}): set DATABASE_URL for a user who may create databases, like ${EXAMPLE}`
+    : `No PostgreSQL server answers: start one, or set DATABASE_URL to its address, like ${EXAMPLE}`;
+}
+
+/** Finds PostgreSQL, creates the database if it is missing, and gives its address. */
+export async function findOrCreateDatabase(name?: string): Promise<string> {
+  const failures: Error[] = [];
+  for (const address of addresses()) {
+    const url = withName(address, name ?? (nameIn(address) || DEFAULT_NAME));
+    try {
+      await createIfMissing(url);
+      return url;
+    } catch (error) {
+      failures.push(error as Error);
     }
-  });
+  }
+  throw new OperatorError(explain(failures));
 }
 
 export interface ThrowawayDatabase {
@@ -45,11 +87,7 @@ export interface ThrowawayDatabase {
 
 /** An empty database beside the dev one, for a test or a benchmark. */
 export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
-  const url = withName(devDatabaseUrl, `isego_test_${randomUUID().slice(0, 8)}`);
-  await createDatabaseIfMissing(url);
-  return {
-    url,
-    drop: () =>
-      onServer(url, (client) => client.query(`drop database ${nameIn(url)} with (force)`)),
-  };
+  const name = `isego_test_${randomUUID().slice(0, 8)}`;
+  const url = await findOrCreateDatabase(name);
+  return { url, drop: () => runBeside(url, `drop database ${name} with (force)`) };
 }

@@ -2,6 +2,7 @@ import { answerErrors, type JobTimer } from "@isego/api";
 import { parseInput } from "@isego/contract";
 import express, { type Router } from "express";
 import { z } from "zod";
+import { renderDevPage } from "./dev-page";
 import type { DevServices } from "./dev-services";
 import { storeRoutes } from "./store-routes";
 
@@ -14,6 +15,10 @@ const clockBody = z.object({ advanceMinutes: z.number().min(0).max(TEN_YEARS_IN_
 export function devRoutes(services: DevServices, jobs: JobTimer): Router {
   const { clock, mailer, pushSender } = services;
   const router = express.Router().use(express.json());
+
+  router.get("/", async (_request, response) => {
+    response.set("Cache-Control", "no-store").send(await renderDevPage(services));
+  });
 
   router.get("/mail", (request, response) => {
     response.json({ items: mailer.read(parseInput(mailQuery, request.query).to) });

@@ -1,12 +1,14 @@
-import { createLog } from "@isego/api";
-import { createDatabaseIfMissing, devDatabaseUrl } from "../database";
-import { startDevServer } from "./start-dev-server";
+import { createLog, exitWith } from "@isego/api";
+import { readHost } from "../settings";
+import { stopSignal } from "../stop-signal";
+import { launchApi } from "./launch-api";
 
-await createDatabaseIfMissing(devDatabaseUrl);
-const server = await startDevServer({
-  databaseUrl: devDatabaseUrl,
-  log: createLog("info"),
-  port: Number(process.env.PORT ?? 4000),
-});
-server.jobs.start();
-console.log(`The Isego API is at ${server.url}`);
+async function serve(): Promise<void> {
+  const api = await launchApi(readHost(), createLog("info"));
+  const stopping = stopSignal();
+  console.log(`The Isego API is at ${api.url}, and its test logins and mail at ${api.url}/dev`);
+  await stopping;
+  await api.stop();
+}
+
+await serve().catch(exitWith);

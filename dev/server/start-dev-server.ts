@@ -18,6 +18,8 @@ interface DevServerOptions {
   /** 0 takes any free one. */
   port: number;
   host?: string;
+  /** Runs on the migrated database, before anyone can call. */
+  beforeListening?: (services: DevServices) => Promise<void>;
 }
 
 export interface DevServer {
@@ -34,9 +36,11 @@ export async function startDevServer({
   log,
   port,
   host = "127.0.0.1",
+  beforeListening,
 }: DevServerOptions): Promise<DevServer> {
   const services = await createDevServices(databaseUrl, log);
   await prepareDatabase(services);
+  await beforeListening?.(services);
   const jobs = createJobTimer(services);
 
   const app = express().disable("etag");
