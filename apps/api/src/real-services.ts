@@ -3,6 +3,7 @@ import type { Services } from "@isego/services";
 import { createLog } from "./log";
 import { createExpoPushSender } from "./outside/expo-push";
 import { createSmtpMailer } from "./outside/smtp-mailer";
+import { createStores } from "./outside/stores";
 import type { Settings } from "./settings";
 
 /** The world as the release meets it. The server and the keeper's commands share it. */
@@ -14,6 +15,6 @@ export function createRealServices(settings: Settings): Services {
     log,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     pushSender: createExpoPushSender({ log, accessToken: settings.EXPO_ACCESS_TOKEN }),
-    stores: { verifiers: new Map() },
+    stores: createStores(settings, fetch),
   };
 }

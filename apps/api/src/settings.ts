@@ -1,6 +1,7 @@
 import { emailAddress } from "@isego/contract";
 import { z } from "zod";
 import { OperatorError } from "./operator-error";
+import { storeSettings } from "./outside/store-settings";
 
 function wholeNumber(min: number, max: number): z.ZodType<number> {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -21,7 +22,7 @@ const email = z
   .refine((text) => emailAddress.safeParse(text).success, "must be a bare email address");
 
 /** An issue's message completes a sentence that starts with the setting's name. */
-const settings = z.object({
+const serverSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
   DATABASE_POOL_SIZE: wholeNumber(2, 500).default(10),
 
@@ -46,6 +47,7 @@ const settings = z.object({
   OPERATOR_EMAIL: email,
   OPERATOR_ADDRESS: z.string().optional(),
 });
+const settings = serverSettings.and(storeSettings);
 export type Settings = z.output<typeof settings>;
 
 /** Names every setting at fault, but never a value: some are secrets. A blank one is unset. */

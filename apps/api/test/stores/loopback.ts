@@ -1,0 +1,14 @@
+import { once } from "node:events";
+import type { Express } from "express";
+import { afterAll } from "vitest";
+
+/** Serves `app` on loopback. The `fetch` it gives sends `https://host/path` to `/host/path` there. */
+export async function fetchFrom(app: Express): Promise<typeof fetch> {
+  const server = app.listen(0, "127.0.0.1");
+  await once(server, "listening");
+  afterAll(() => server.close().closeAllConnections());
+  return (url, request) => {
+    const { host, pathname, search } = new URL(url);
+    return fetch(`http://127.0.0.1:${server.address().port}/${host}${pathname}${search}`, request);
+  };
+}
