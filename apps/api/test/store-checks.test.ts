@@ -99,7 +99,7 @@ describe("asking the store again", () => {
     expect(gone.ask).not.toHaveBeenCalled();
   });
 
-  it("holds no connection while the store thinks, and lets no slow answer undo a refund", async () => {
+  it("holds no connection while it waits, and lets no slow answer undo a refund", async () => {
     const store = await subscriber();
     const asked = holdNextAnswer(store);
     const checked = server.advance({ days: 1 });

@@ -21,7 +21,7 @@ export interface VerifiedPurchase extends PurchaseKey {
   replaces?: string;
 }
 
-/** Both calls ask the store. They give null if it disowns the purchase, and reject if it is away. */
+/** Each call asks the store: null if it disowns the purchase, a rejection if it is away. */
 export interface ReceiptVerifier {
   verify(receipt: string): Promise<VerifiedPurchase | null>;
   lookUp(key: PurchaseKey): Promise<VerifiedPurchase | null>;

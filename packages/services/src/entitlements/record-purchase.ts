@@ -24,7 +24,7 @@ export function countsFor(memberId: string, purchase: VerifiedPurchase, stores: 
 
 /**
  * Locks a purchase and gives its member: the buyer, or else whoever claimed it first. The buyer
- * comes first since the App Store keeps a lapsed subscription's id when another member buys it anew.
+ * wins, since the App Store keeps a lapsed subscription's id when another member buys it anew.
  */
 export async function lockOwner(
   tx: Transaction,
