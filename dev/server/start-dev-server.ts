@@ -8,6 +8,7 @@ import express from "express";
 import { devRoutes } from "./dev-routes";
 import { createDevServices, type DevServices } from "./dev-services";
 import { devSite } from "./dev-site";
+import { signInBridge } from "./sign-in-bridge";
 
 // The browser preview is served from another port of this machine. A phone needs no CORS.
 const PREVIEW_ORIGINS = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -50,6 +51,7 @@ export async function startDevServer({
 
   app.use(cors({ origin: PREVIEW_ORIGINS, exposedHeaders: ["Date", "Retry-After"], maxAge: 7200 }));
   app.use("/dev", devRoutes(services, jobs));
+  app.use(signInBridge());
   app.use(createApp(services, devSite(url)));
 
   return {

@@ -4,6 +4,8 @@ import { z } from "zod";
 export const hostedPages = {
   signUp: "/account/sign-up",
   signIn: "/account/sign-in",
+  signInByCode: "/account/code",
+  resetPassword: "/account/password",
   deleteAccount: "/account/delete",
   privacy: "/privacy",
   terms: "/terms",

@@ -1,6 +1,7 @@
 import { Refusal } from "@isego/contract";
 import type { Services } from "@isego/services";
 import express, { type Express } from "express";
+import { pages } from "../pages";
 import { handlers } from "../routes";
 import type { Site } from "../site";
 import { answerErrors } from "./answer-errors";
@@ -19,6 +20,7 @@ export function createApp(services: Services, site: Site): Express {
   app.use(limitSignIns(services));
   app.use(bindRoutes(services, handlers));
   app.get("/openapi.json", (_request, response) => response.json(openApi));
+  app.use(pages(services, site));
   app.use((_request, _response, next) => next(new Refusal("not_found")));
   app.use(answerErrors(services));
   return app;

@@ -35,16 +35,16 @@ const wordings: Record<Locale, Wording> = {
   fr: {
     signUp: {
       subject: "Confirmez votre compte Isego",
-      opening: "Bienvenue sur Isego. Saisissez ce code pour confirmer votre compte :",
+      opening: "Bienvenue sur Isego. Saisissez ce code pour confirmer votre compte :",
     },
     reset: {
       subject: "Vous avez déjà un compte Isego",
       opening:
-        "Cette adresse a déjà un compte Isego. Ce code vous connecte, remplace votre mot de passe par celui qui vient d’être choisi et déconnecte vos autres appareils :",
+        "Cette adresse a déjà un compte Isego. Ce code vous connecte, remplace votre mot de passe par celui qui vient d’être choisi et déconnecte vos autres appareils :",
     },
     signIn: {
       subject: "Votre code Isego",
-      opening: "Saisissez ce code pour vous connecter à Isego :",
+      opening: "Saisissez ce code pour vous connecter à Isego :",
     },
     noAccount: {
       subject: "Aucun compte Isego n’utilise cette adresse",

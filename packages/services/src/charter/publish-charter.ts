@@ -5,7 +5,7 @@ import type { CharterText } from "./read-charter";
 
 /** Gives an empty database its first charter, and leaves any other alone. */
 export async function publishFirstCharter(
-  { db, clock }: Services,
+  { db, clock }: Pick<Services, "db" | "clock">,
   text: CharterText,
 ): Promise<void> {
   await transaction(db, async (tx) => {
