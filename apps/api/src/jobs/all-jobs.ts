@@ -1,6 +1,7 @@
 import type { Job } from "@isego/services";
 import { clearExpiredSignIns } from "@isego/services/auth";
 import { advanceCases } from "@isego/services/cases";
+import { completeDeletions } from "@isego/services/deletion";
 import { recheckEntitlements } from "@isego/services/entitlements";
 import { closeProposals } from "@isego/services/proposals";
 import { readPushReceipts, sendPushes } from "@isego/services/push";
@@ -11,6 +12,7 @@ export const allJobs: Job[] = [
   clearExpiredSignIns,
   clearSpentQuotas,
   closeProposals,
+  completeDeletions,
   recheckEntitlements,
   // Last, so that one pass also sends what the jobs above have queued.
   readPushReceipts,

@@ -1,2 +1,3 @@
 export { cancelDeletion } from "./cancel-deletion";
+export { completeDeletions } from "./complete-deletions";
 export { requestDeletion } from "./request-deletion";

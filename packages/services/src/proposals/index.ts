@@ -1,4 +1,4 @@
 export { closeProposals } from "./close-proposals";
 export { createProposal } from "./create-proposal";
 export { getProposal, listProposals } from "./get-proposals";
-export { voteOnProposal } from "./vote";
+export { uncountOpenVotes, voteOnProposal } from "./vote";
