@@ -15,7 +15,7 @@ import { handles } from "../town/people";
 
 async function deliberate(stage: Stage, id: string, verdicts: Verdict[]): Promise<void> {
   const uncast = [...verdicts];
-  for (const handle of handles) {
+  for (const handle of handles.filter((juror) => juror !== "teo")) {
     const call = callAs(stage, handle);
     const [summons] = (await listJuryCases(call, { limit: 1 })).items;
     const verdict = summons?.id === id && uncast.pop();
@@ -52,7 +52,7 @@ export function disputeScene({
       if (statement) await giveStatement(author, { id: opened.id, text: statement });
       await deliberate(stage, opened.id, verdicts);
       const hoursLeft = differenceInHours(opened.deadline, stage.clock.now());
-      return [{ ago: ago - hoursLeft, play: advanceCases.runDue }];
+      return hoursLeft < ago ? [{ ago: ago - hoursLeft, play: advanceCases.runDue }] : [];
     },
   };
 }

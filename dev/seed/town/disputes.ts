@@ -9,7 +9,7 @@ export interface Dispute {
   /** Three of them open a case. */
   reports: [by: Handle, note: string][];
   statement?: string;
-  /** Cast by whomever the lot picks. */
+  /** Cast by whomever the lot picks, except Teo, who is left the deciding vote. */
   verdicts?: Verdict[];
 }
 
@@ -48,5 +48,6 @@ export const disputes: Dispute[] = [
       ["fern", "It promises to get back at the people who support the plan."],
       ["noor", "It may only mean the election, but the volunteers who did the count are uneasy."],
     ],
+    verdicts: ["no_breach", "no_breach", "warning", "warning"],
   },
 ];
