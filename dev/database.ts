@@ -56,10 +56,12 @@ async function createIfMissing(url: string): Promise<void> {
   }
 }
 
+const isUnanswered = (error: Error): boolean =>
+  "syscall" in error || error instanceof AggregateError;
+
 function explain(failures: Error[]): string {
-  const refusal = failures.find(
-    (error) => !("syscall" in error || error instanceof AggregateError),
-  );
+  // PostgreSQL's own words are plainer than the driver's.
+  const refusal = failures.find(postgresError) ?? failures.find((error) => !isUnanswered(error));
   return refusal
     ? `PostgreSQL did not let us in (${refusal.message}): set DATABASE_URL for a user who may create databases, like ${EXAMPLE}`
     : `No PostgreSQL server answers: start one, or set DATABASE_URL to its address, like ${EXAMPLE}`;

@@ -11,7 +11,7 @@ async function moveMemberCounts(tx: Transaction, spaceIds: string[], by: 1 | -1)
     .where(inArray(spaces.id, spaceIds));
 }
 
-/** Hold the member's lock first. */
+/** Hold the member's lock first. The foreign key refuses a Space that isn't there. */
 export async function addMembership(
   tx: Transaction,
   membership: typeof spaceMemberships.$inferInsert,
