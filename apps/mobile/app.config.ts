@@ -1,0 +1,54 @@
+import { palette } from "@isego/contract/palette";
+import type { ExpoConfig } from "expo/config";
+import { version } from "./package.json";
+
+const appId = "org.isego.app";
+
+const config: ExpoConfig = {
+  name: "Isego",
+  slug: "isego",
+  scheme: "isego",
+  version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: appId, supportsTablet: true },
+  android: {
+    package: appId,
+    allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/monochrome-icon.png",
+      backgroundColor: palette.dark.canvas,
+    },
+    // The template and some libraries ask for these. Isego needs none of them.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
+    ],
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    ["expo-localization", { supportedLocales: ["en", "fr", "es", "de"] }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: palette.dark.accent }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/mark.png",
+        imageWidth: 112,
+        backgroundColor: palette.light.canvas,
+        dark: { backgroundColor: palette.dark.canvas },
+      },
+    ],
+  ],
+  // Expo's push delivery knows an app by this id.
+  extra: { eas: { projectId: process.env.EXPO_PROJECT_ID } },
+};
+
+export default config;

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { PendingBody } from "../../../../components/layout/not-loaded";
+import { Screen } from "../../../../components/layout/screen";
+import { Composer } from "../../../../components/writing/composer";
+import { useFetched } from "../../../../hooks/data/use-entity";
+import { useEditPost } from "../../../../hooks/posts/use-write-post";
+import { useRouteId } from "../../../../hooks/use-route-id";
+import { goBack } from "../../../../lib/paths";
+import { entities } from "../../../../runtime/entities";
+
+export default function EditPost(): ReactNode {
+  const { t } = useTranslation();
+  const id = useRouteId();
+  const query = useFetched(entities.post, id);
+  const edit = useEditPost();
+
+  if (!query.data)
+    return (
+      <Screen title={t("composer.editTitle")}>
+        <PendingBody query={query} />
+      </Screen>
+    );
+  return (
+    <Composer
+      editing={query.data}
+      busy={edit.isPending}
+      onSend={({ writing }) => edit.mutateAsync({ id, text: writing.text })}
+      onSent={goBack}
+    />
+  );
+}

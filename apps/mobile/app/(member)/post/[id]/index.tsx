@@ -1,0 +1,53 @@
+import type { Comment } from "@isego/contract";
+import { useLocalSearchParams } from "expo-router";
+import { useCallback, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { PendingBody } from "../../../../components/layout/not-loaded";
+import { Screen } from "../../../../components/layout/screen";
+import { ReplyBar, type ReplyBarHandle } from "../../../../components/thread/reply-bar";
+import { ThreadList } from "../../../../components/thread/thread-list";
+import { IconButton } from "../../../../components/ui/icon-button";
+import { useFetched } from "../../../../hooks/data/use-entity";
+import { useSharePost } from "../../../../hooks/posts/use-write-post";
+import { useRouteId } from "../../../../hooks/use-route-id";
+import { isRefusal } from "../../../../lib/explain";
+import { entities } from "../../../../runtime/entities";
+
+export default function PostScreen(): ReactNode {
+  const { t } = useTranslation();
+  const id = useRouteId();
+  const linkedId = useLocalSearchParams<{ comment?: string }>().comment;
+  const query = useFetched(entities.post, id);
+  const share = useSharePost();
+  const [sentId, setSentId] = useState<string>();
+  const replyBar = useRef<ReplyBarHandle>(null);
+  const reply = useCallback((comment: Comment) => replyBar.current?.replyTo(comment), []);
+
+  // What a list cached may have been deleted since.
+  const post = isRefusal(query.error, "not_found") ? undefined : query.data;
+  const isLive = post?.state === "visible" || post?.state === "under_review";
+
+  return (
+    <Screen
+      key={id}
+      title={t("post.title")}
+      end={isLive && <IconButton icon="share" label={t("post.share")} onPress={() => share(id)} />}
+      footer={
+        isLive && (
+          <ReplyBar ref={replyBar} postId={id} onSent={(comment) => setSentId(comment.id)} />
+        )
+      }
+    >
+      {post ? (
+        <ThreadList
+          post={post}
+          linkedId={linkedId}
+          highlightedId={sentId ?? linkedId}
+          onReply={isLive ? reply : undefined}
+        />
+      ) : (
+        <PendingBody query={query} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { textRules } from "@isego/contract";
+import { addHours } from "date-fns/addHours";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { FormScreen } from "../../../../components/form/form-screen";
+import { TextField } from "../../../../components/form/text-field";
+import { PickSheet } from "../../../../components/overlay/pick-sheet";
+import { OptionFields, proposalForm } from "../../../../components/proposal/option-fields";
+import { Notice } from "../../../../components/ui/notice";
+import { PickerChip } from "../../../../components/ui/picker-chip";
+import { Text } from "../../../../components/ui/text";
+import { useDraftForm } from "../../../../hooks/data/use-draft-form";
+import { useCreateProposal } from "../../../../hooks/spaces/use-space-actions";
+import { useRouteId } from "../../../../hooks/use-route-id";
+import { paths } from "../../../../lib/paths";
+import { serverNow } from "../../../../stores/clock-store";
+import { openSheet } from "../../../../stores/overlay-store";
+
+const durations = [1, 3, 7, 14, 30, 60];
+
+export default function Propose(): ReactNode {
+  const { t } = useTranslation();
+  const id = useRouteId();
+  const create = useCreateProposal();
+  const draft = useDraftForm({
+    name: `proposal/${id}`,
+    schema: proposalForm,
+    blank: { title: "", body: "", options: ["", ""], days: 7 },
+  });
+  const { control, setValue } = draft.form;
+  const chosenDays = useWatch({ control, name: "days" });
+  const labelOf = (count: number): string => t("proposal.days", { count });
+
+  const submit = draft.submit(
+    ({ days, ...values }, idempotencyKey) =>
+      create.mutateAsync({
+        ...values,
+        id,
+        idempotencyKey,
+        closesAt: addHours(serverNow(), days * 24).toISOString(),
+      }),
+    (proposal) => router.replace(paths.proposal(proposal.id)),
+  );
+
+  return (
+    <FormScreen
+      title={t("proposal.create")}
+      action={t("proposal.publish")}
+      draft={draft}
+      busy={create.isPending}
+      onSubmit={submit}
+    >
+      <TextField
+        control={control}
+        name="title"
+        label={t("proposal.titleField")}
+        rule={textRules.proposalTitle}
+      />
+      <TextField
+        control={control}
+        name="body"
+        label={t("proposal.bodyField")}
+        rule={textRules.proposalBody}
+      />
+      <OptionFields form={draft.form} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="smallStrong" tone="ink-soft">
+          {t("proposal.duration")}
+        </Text>
+        <PickerChip
+          icon="schedule"
+          label={t("proposal.duration")}
+          value={labelOf(chosenDays)}
+          onPress={() =>
+            openSheet(
+              <PickSheet
+                title={t("proposal.duration")}
+                values={durations}
+                selected={chosenDays}
+                labelOf={labelOf}
+                onSelect={(days) => setValue("days", days)}
+              />,
+            )
+          }
+        />
+      </View>
+      <Notice icon="lock-outline" message={t("proposal.final")} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { CharterText } from "../../components/charter/charter-text";
+import { OathForm } from "../../components/charter/oath-form";
+import { ReadToEnd } from "../../components/charter/read-to-end";
+import { PendingBody } from "../../components/layout/not-loaded";
+import { Screen } from "../../components/layout/screen";
+import { IconButton } from "../../components/ui/icon-button";
+import { Text } from "../../components/ui/text";
+import { useCharter } from "../../hooks/account/use-charter";
+import { useMe } from "../../hooks/account/use-me";
+import { paths } from "../../lib/paths";
+
+export default function Oath(): ReactNode {
+  const { t } = useTranslation();
+  const me = useMe();
+  const query = useCharter();
+  const charter = query.data;
+  const [readId, setReadId] = useState<string>();
+
+  return (
+    <Screen
+      title={t("oath.title")}
+      start={null}
+      end={
+        <IconButton
+          icon="settings"
+          label={t("settings.title")}
+          onPress={() => router.navigate(paths.settings)}
+        />
+      }
+      footer={charter && <OathForm charter={charter} hasRead={readId === charter.id} />}
+    >
+      {charter ? (
+        <ReadToEnd key={charter.id} onEnd={() => setReadId(charter.id)}>
+          <Text tone="ink-soft" className="px-1">
+            {t(me.displayName ? "oath.changed" : "oath.intro")}
+          </Text>
+          <CharterText charter={charter} />
+        </ReadToEnd>
+      ) : (
+        <PendingBody query={query} />
+      )}
+    </Screen>
+  );
+}

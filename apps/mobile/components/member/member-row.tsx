@@ -1,0 +1,38 @@
+import type { Profile } from "@isego/contract";
+import { router } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useCached } from "../../hooks/data/use-entity";
+import { paths } from "../../lib/paths";
+import { entities } from "../../runtime/entities";
+import { Card } from "../ui/card";
+import { Press } from "../ui/press";
+import { FollowButton } from "./follow-button";
+import { MemberSummary } from "./member-summary";
+
+interface Props {
+  id: string;
+  /** The button at its end. Follow, unless told otherwise. */
+  action?(member: Profile): ReactNode;
+}
+
+export function MemberRow({ id, action }: Props): ReactNode {
+  const member = useCached(entities.profile, id);
+  if (!member) return null;
+  return (
+    <View className="flex-row items-center gap-3 py-1.5">
+      <Press onPress={() => router.push(paths.member(id))} className="flex-1">
+        <MemberSummary member={member} />
+      </Press>
+      <View className="max-w-[45%]">
+        {action ? action(member) : <FollowButton member={member} />}
+      </View>
+    </View>
+  );
+}
+
+export const renderMember = ({ item }: { item: string }): ReactElement => (
+  <Card tight>
+    <MemberRow id={item} />
+  </Card>
+);

@@ -1,0 +1,107 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { closeSheet, useOverlays } from "../../stores/overlay-store";
+
+// The library's own backdrop, ground and handle carry English labels and a slider's role.
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={t("common.close")}
+      accessibilityHint={null}
+    />
+  );
+}
+
+function Ground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} className="pointer-events-none rounded-t-sheet bg-card" />;
+}
+
+function Handle(): ReactNode {
+  return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-line" />;
+}
+
+const TOP_GAP = 12;
+const BOTTOM_GAP = 16;
+
+function OpenSheet({
+  id,
+  closing,
+  children,
+}: {
+  id: number;
+  closing: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const sheet = useRef<BottomSheet>(null);
+  const { top, bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (closing) return sheet.current?.forceClose();
+    if (Platform.OS !== "android") return;
+    const backButton = BackHandler.addEventListener("hardwareBackPress", () => {
+      closeSheet();
+      return true;
+    });
+    return () => backButton.remove();
+  }, [closing]);
+
+  return (
+    <BottomSheet
+      ref={sheet}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enablePanDownToClose
+      keyboardBlurBehavior="restore"
+      topInset={top + TOP_GAP}
+      backdropComponent={Backdrop}
+      backgroundComponent={Ground}
+      handleComponent={Handle}
+      onClose={() =>
+        useOverlays.setState((state) => (state.sheet?.id === id ? { sheet: null } : state))
+      }
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          onAccessibilityEscape={closeSheet}
+          className="w-full max-w-column gap-4 self-center px-5"
+          style={{ paddingBottom: bottom + BOTTOM_GAP }}
+        >
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+/** Draws the open sheet over `children`, and hides them from a screen reader meanwhile. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const sheet = useOverlays((state) => state.sheet);
+  return (
+    <>
+      <View aria-hidden={sheet !== null && !sheet.closing} className="flex-1 bg-canvas">
+        {children}
+      </View>
+      {sheet && (
+        <OpenSheet key={sheet.id} id={sheet.id} closing={sheet.closing}>
+          {sheet.content}
+        </OpenSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,138 @@
+import { Refusal, textRules, type Comment } from "@isego/contract";
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard, TextInput, View } from "react-native";
+import { z } from "zod";
+import { useMe } from "../../hooks/account/use-me";
+import { useDraftForm } from "../../hooks/data/use-draft-form";
+import { useAddComment } from "../../hooks/threads/use-write-comment";
+import { useWriting, writingSchema } from "../../hooks/use-writing";
+import { nameOf } from "../../lib/describe";
+import { explain } from "../../lib/explain";
+import { showToast } from "../../stores/overlay-store";
+import { Counter } from "../form/counter";
+import { FieldError } from "../form/field-error";
+import { IconButton } from "../ui/icon-button";
+import { Notice } from "../ui/notice";
+import { MentionPicker } from "../writing/mention-picker";
+import { StyledInput } from "../writing/styled-input";
+
+const schema = z.object({
+  writing: writingSchema(textRules.comment),
+  target: z.object({ id: z.string(), name: z.string() }).nullable(),
+});
+
+export interface ReplyBarHandle {
+  replyTo(comment: Comment): void;
+}
+
+interface Props {
+  ref: Ref<ReplyBarHandle>;
+  postId: string;
+  onSent(comment: Comment): void;
+}
+
+export function ReplyBar({ ref, postId, onSent }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { suspendedUntil } = useMe();
+  const add = useAddComment();
+  const input = useRef<TextInput>(null);
+
+  const draft = useDraftForm({
+    name: `comment/${postId}`,
+    schema,
+    blank: { writing: { text: "", mentions: [] }, target: null },
+    isWorthKeeping: ({ writing }) => writing.text.trim() !== "",
+  });
+  const { control, setValue } = draft.form;
+  const [current, target] = useWatch({ control, name: ["writing", "target"] });
+  const writing = useWriting(
+    current,
+    (next) => setValue("writing", next),
+    textRules.comment,
+    input,
+  );
+
+  useImperativeHandle(ref, () => ({
+    replyTo({ id, author }) {
+      setValue("target", { id, name: nameOf(author) });
+      input.current?.focus();
+    },
+  }));
+
+  const send = draft.submit(
+    (values, idempotencyKey) =>
+      add.mutateAsync({
+        id: postId,
+        text: values.writing.text,
+        parentId: values.target?.id,
+        idempotencyKey,
+      }),
+    (comment) => {
+      onSent(comment);
+      if (comment.text === writing.text) return Keyboard.dismiss();
+      // An earlier try got through unheard. A comment can't be edited, so the new words stay here.
+      draft.form.reset({ writing: current, target });
+      showToast(t("thread.sentEarlier"));
+    },
+  );
+
+  return (
+    <>
+      {writing.picker && <MentionPicker {...writing.picker} postId={postId} />}
+      {suspendedUntil !== null && (
+        <Notice
+          icon="gavel"
+          tone="caution"
+          message={explain(new Refusal("suspended", { suspendedUntil }))}
+        />
+      )}
+      {target && (
+        <View className="-my-2">
+          <Notice
+            icon="subdirectory-arrow-right"
+            tone="ink-soft"
+            message={t("thread.replyingTo", { name: target.name })}
+          >
+            <IconButton
+              icon="close"
+              look="bare"
+              label={t("thread.cancelReply")}
+              onPress={() => setValue("target", null)}
+            />
+          </Notice>
+        </View>
+      )}
+      <View className="flex-row items-end gap-2">
+        <View className="flex-1 rounded-[22px] bg-raised px-4 py-2.5">
+          <StyledInput
+            {...writing.input}
+            ref={input}
+            readOnly={add.isPending}
+            label={t("thread.add")}
+            placeholder={t("thread.add")}
+            size="body"
+            className="max-h-32"
+          />
+        </View>
+        <IconButton
+          icon="send"
+          look="primary"
+          label={t("thread.send")}
+          busy={add.isPending}
+          disabled={writing.fault !== null}
+          onPress={send}
+        />
+      </View>
+      {writing.length > 0 && (
+        <View className="-mb-1 flex-row gap-3">
+          <FieldError
+            message={writing.problem ?? (draft.status === "failed" ? t("draft.failed") : null)}
+          />
+          <Counter length={writing.length} max={textRules.comment.max} />
+        </View>
+      )}
+    </>
+  );
+}

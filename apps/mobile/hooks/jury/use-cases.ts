@@ -1,0 +1,54 @@
+import type { Case, Input, Report, Verdict } from "@isego/contract";
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { withChanges, type Thread } from "../../lib/thread/thread";
+import { useRuntime } from "../../providers/runtime-provider";
+import { entities } from "../../runtime/entities";
+import { keys } from "../../runtime/keys";
+import { refresh } from "../../runtime/refresh";
+
+export function useSubmitReport(): UseMutationResult<Report, Error, Input<"createReport">> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (draft) => api.createReport(draft),
+    onSuccess({ item, postId }) {
+      entities.post.patch(queryClient, item.id, () => item);
+      queryClient.setQueriesData<Thread>(
+        { queryKey: keys.thread(postId) },
+        (thread) => thread && withChanges(thread, item.id, item),
+      );
+      refresh(queryClient, keys.cases(), keys.comments());
+    },
+  });
+}
+
+export function useCase(id: string): UseQueryResult<Case> {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: keys.cases("one", id),
+    queryFn: () => api.getCase({ id }),
+    staleTime: 0,
+  });
+}
+
+/** Resolves once the case shows the locked vote. */
+export function useCastVerdict(id: string): (verdict: Verdict) => Promise<void> {
+  const { api, queryClient } = useRuntime();
+  return async (verdict) => {
+    await api.castVerdict({ id, verdict });
+    refresh(queryClient, keys.badges);
+    await queryClient.invalidateQueries({ queryKey: keys.cases() });
+  };
+}
+
+export function useGiveStatement(): UseMutationResult<void, Error, Input<"giveStatement">> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (statement) => api.giveStatement(statement),
+    onSettled: () => refresh(queryClient, keys.cases()),
+  });
+}

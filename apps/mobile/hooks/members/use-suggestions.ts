@@ -1,0 +1,36 @@
+import type { Profile } from "@isego/contract";
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useId } from "react";
+import { useRuntime } from "../../providers/runtime-provider";
+import { entities } from "../../runtime/entities";
+import { keys } from "../../runtime/keys";
+import { useSettled } from "../use-settled";
+
+/** Fetched once for each showing, so that an offer stays in place after it is taken. */
+export function useSuggestions(): UseQueryResult<{ memberIds: string[]; spaceIds: string[] }> {
+  const { api, queryClient } = useRuntime();
+  return useQuery({
+    queryKey: keys.suggestions(useId()),
+    async queryFn() {
+      const { members, spaces } = await api.getSuggestions();
+      return {
+        memberIds: entities.profile.store(queryClient, members),
+        spaceIds: entities.space.store(queryClient, spaces),
+      };
+    },
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}
+
+/** Whom to offer for the name being typed after an @. */
+export function useMentionCandidates(typed: string, postId: string | undefined): Profile[] {
+  const { api } = useRuntime();
+  const q = useSettled(typed);
+  const { data } = useQuery({
+    queryKey: keys.members("mentions", postId, q),
+    queryFn: () => api.searchMentions({ q, postId }),
+    placeholderData: keepPreviousData,
+  });
+  return data?.items ?? [];
+}

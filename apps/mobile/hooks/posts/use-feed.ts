@@ -1,0 +1,69 @@
+import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useRuntime } from "../../providers/runtime-provider";
+import { entities } from "../../runtime/entities";
+import { feedHead, fetchFeedTop, jumpToFeedTop, showFeedTop } from "../../runtime/feed-cache";
+import { keys } from "../../runtime/keys";
+import { lists } from "../../runtime/lists";
+import { usePaged, type Paged } from "../data/use-paged";
+
+const NEW_POSTS_POLL_MS = 30_000;
+
+export interface Feed extends Paged<string> {
+  /** Rises each time that the reader is to be taken to the top. */
+  jumps: number;
+  /** The post that was being read, or null at the top. */
+  readPlace(): string | null;
+  keepPlace(postId: string | null): void;
+}
+
+export function useFeed(): Feed {
+  const runtime = useRuntime();
+  const { queryClient } = runtime;
+  const list = usePaged(lists.feed);
+  const jumps = useQuery({
+    queryKey: keys.feedJumps,
+    queryFn: () => 0,
+    initialData: 0,
+    enabled: false,
+  });
+
+  return {
+    ...list,
+    refetch: async () => showFeedTop(queryClient, await fetchFeedTop(runtime)),
+    jumps: jumps.data,
+    readPlace: () => queryClient.getQueryData<string | null>(keys.feedPlace) ?? null,
+    keepPlace: (postId) => void queryClient.setQueryData(keys.feedPlace, postId),
+  };
+}
+
+interface NewPosts {
+  count: number;
+  /** There are more than one page shows. */
+  andMore: boolean;
+  show(): void;
+}
+
+/** The posts that have come since the newest of `shownIds`. */
+export function useNewPosts(shownIds: string[]): NewPosts {
+  const runtime = useRuntime();
+  const { queryClient } = runtime;
+  const { data: top } = useQuery({
+    queryKey: keys.feedTop,
+    queryFn: () => fetchFeedTop(runtime),
+    enabled: useIsFocused(),
+    staleTime: 0,
+    refetchInterval: NEW_POSTS_POLL_MS,
+  });
+
+  const since = feedHead(queryClient)?.createdAt ?? "";
+  const fresh = top?.items.filter((id) => {
+    const post = entities.post.read(queryClient, id);
+    return post && post.state !== "deleted" && post.createdAt >= since && !shownIds.includes(id);
+  });
+  return {
+    count: fresh?.length ?? 0,
+    andMore: Boolean(top?.nextCursor) && fresh?.length === top?.items.length,
+    show: () => top && jumpToFeedTop(queryClient, top),
+  };
+}

@@ -1,0 +1,108 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import Constants from "expo-constants";
+import { AppState } from "react-native";
+import { currentLocale } from "../lib/language";
+import { entities, type Entity, type IdPages } from "./entities";
+import { keys } from "./keys";
+
+const STORAGE_KEY = "offline-cache";
+const SAVE_DELAY_MS = 500;
+// Android can't read back an entry of over 2 MB, and a UTF-16 unit takes up to three bytes.
+const MAX_LENGTH = 400_000;
+// Pages to keep on each side of the reading place, by preference. Below zero, no list is kept.
+const REACHES = [3, 1, 0, -1];
+
+type Entry = [key: QueryKey, data: unknown];
+
+interface Snapshot {
+  /** The member, and the version of the app whose shapes the entries have. */
+  owner: string;
+  entries: Entry[];
+}
+
+function listEntries(
+  client: QueryClient,
+  key: QueryKey,
+  kind: Pick<Entity<unknown>, "key">,
+  reach: number,
+  placeId?: string | null,
+): Entry[] {
+  const list = client.getQueryData<IdPages>(key);
+  if (!list || reach < 0) return [];
+
+  const place = Math.max(
+    0,
+    list.pages.findIndex(({ items }) => items.includes(placeId ?? "")),
+  );
+  const around = <Item>(all: Item[]): Item[] =>
+    all.slice(Math.max(0, place - reach), place + reach + 1);
+  const kept: IdPages = { pages: around(list.pages), pageParams: around(list.pageParams) };
+  const itemKeys = kept.pages.flatMap(({ items }) => items.map(kind.key));
+  return [
+    ...itemKeys.map((itemKey): Entry => [itemKey, client.getQueryData(itemKey)]),
+    [key, kept],
+  ];
+}
+
+function entriesOf(client: QueryClient, reach: number): Entry[] {
+  const plainKeys = [keys.me, keys.badges, keys.feedPlace, keys.charter(currentLocale())];
+  const firstPage = Math.min(reach, 0);
+  return [
+    ...plainKeys.map((key): Entry => [key, client.getQueryData(key)]),
+    ...listEntries(client, keys.feed, entities.post, reach, client.getQueryData(keys.feedPlace)),
+    ...listEntries(client, keys.discover, entities.post, firstPage),
+    ...listEntries(client, keys.mySpaces, entities.space, firstPage),
+    ...listEntries(client, keys.allSpaces, entities.space, firstPage),
+  ].filter(([, data]) => data !== undefined);
+}
+
+async function save(client: QueryClient, owner: string): Promise<void> {
+  for (const reach of REACHES) {
+    const json = JSON.stringify({ owner, entries: entriesOf(client, reach) } satisfies Snapshot);
+    if (json.length <= MAX_LENGTH) return AsyncStorage.setItem(STORAGE_KEY, json);
+  }
+}
+
+async function restore(client: QueryClient, owner: string): Promise<void> {
+  const snapshot = JSON.parse(
+    (await AsyncStorage.getItem(STORAGE_KEY)) ?? "null",
+  ) as Snapshot | null;
+  if (snapshot?.owner !== owner) return;
+  for (const [key, data] of snapshot.entries) {
+    // Kept however long it goes unread, and stale, so that it is fetched again when shown.
+    client.getQueryCache().build(client, { queryKey: key, gcTime: Infinity });
+    client.setQueryData(key, data, { updatedAt: 1 });
+  }
+}
+
+/** Fills the cache from the phone's storage, and from then on keeps a bounded copy there. */
+export async function openOfflineCache(
+  client: QueryClient,
+  memberId: string,
+): Promise<{ erase(): Promise<void> }> {
+  const owner = `${memberId} ${Constants.expoConfig?.version}`;
+  // All of it can be fetched again, so a failure to read or write it is no loss.
+  const ignore = (): void => undefined;
+  await restore(client, owner).catch(ignore);
+
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function flush(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    save(client, owner).catch(ignore);
+  }
+  const unsubscribe = client.getQueryCache().subscribe(({ type }) => {
+    if (type === "updated") timer ??= setTimeout(flush, SAVE_DELAY_MS);
+  });
+  const appState = AppState.addEventListener("change", flush);
+
+  return {
+    erase() {
+      unsubscribe();
+      appState.remove();
+      clearTimeout(timer);
+      return AsyncStorage.removeItem(STORAGE_KEY);
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import "@expo/metro-runtime";
+import type { Device } from "@isego/mobile/device/device";
+import { Root } from "@isego/mobile/root";
+import { registerRootComponent } from "expo";
+import { openURL } from "expo-linking";
+import { use, type ReactNode } from "react";
+import { Platform } from "react-native";
+import { browserDevice } from "./browser-device";
+import { createTestBilling } from "./test-billing";
+
+// An export that was given no address is served by the dev server itself.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? window.location.origin;
+
+// Loaded only on a phone, since some of its libraries complain as soon as a browser imports them.
+const platformDevice =
+  Platform.OS === "web"
+    ? Promise.resolve(browserDevice)
+    : import("@isego/mobile/device/phone-device").then((module) => module.phoneDevice);
+
+const device = platformDevice.then((parts): Device => ({
+  ...parts,
+  apiUrl,
+  billing: createTestBilling(apiUrl, openURL),
+}));
+
+function DevApp(): ReactNode {
+  return <Root device={use(device)} />;
+}
+
+registerRootComponent(DevApp);
