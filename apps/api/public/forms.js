@@ -48,9 +48,19 @@ function carryEmail(input) {
   }
 }
 
+// A wrong code or password is typed afresh. An address is mended from its end.
+function startTyping(input) {
+  input.focus();
+  if (input.type !== "email") return input.select();
+  // An email field's caret can't be placed, but a new value moves it to the end.
+  const { value } = input;
+  input.value = "";
+  input.value = value;
+}
+
 for (const form of document.forms) {
   form.querySelectorAll("[data-other-label]").forEach(revealOnPress);
   sendOnce(form);
   carryEmail(form.elements.email);
-  form.querySelector("[data-focus]")?.focus();
+  form.querySelectorAll("[data-focus]").forEach(startTyping);
 }

@@ -32,6 +32,7 @@ html {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
   -webkit-text-size-adjust: 100%;
   -webkit-tap-highlight-color: transparent;
 }
@@ -100,7 +101,7 @@ strong {
 }
 
 .heading strong {
-  display: block;
+  display: inline-block;
 }
 
 .outcome {

@@ -1,10 +1,11 @@
 import { isOutage, postgresError } from "@isego/database";
+import { CharterError } from "@isego/services/charter";
 
 /** A fault that the operator can mend. Its message says how, and needs no stack. */
 export class OperatorError extends Error {}
 
 function explain(error: unknown): unknown {
-  if (error instanceof OperatorError) return error.message;
+  if (error instanceof OperatorError || error instanceof CharterError) return error.message;
   if (!(error instanceof Error)) return error;
   if ("syscall" in error && error.syscall === "listen") {
     return `HOST and PORT can't be used: ${error.message}`;

@@ -15,7 +15,14 @@ function urlThat(fits: (url: URL) => boolean, error: string): z.ZodType<string> 
 const namesOnlyAHost = ({ hostname, pathname, search, hash }: URL): boolean =>
   hostname !== "" && ["", "/"].includes(pathname + search + hash);
 
-const STRAY_PERCENT = /%(?![\da-f]{2})/i;
+function isPercentEncoded({ href }: URL): boolean {
+  try {
+    decodeURIComponent(href);
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 const email = z
   .string()
@@ -36,7 +43,7 @@ const serverSettings = z.object({
   TRUSTED_PROXIES: wholeNumber(0, 10),
 
   SMTP_URL: urlThat(
-    (url) => /^smtps?:$/.test(url.protocol) && namesOnlyAHost(url) && !STRAY_PERCENT.test(url.href),
+    (url) => /^smtps?:$/.test(url.protocol) && namesOnlyAHost(url) && isPercentEncoded(url),
     "must be smtp:// or smtps://, then user:password@host:port, with the password percent-encoded",
   ),
   MAIL_FROM: email,
@@ -51,13 +58,13 @@ const settings = serverSettings.and(storeSettings);
 export type Settings = z.output<typeof settings>;
 
 /** Names every setting at fault, but never a value: some are secrets. A blank one is unset. */
-export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+function read<Checked>(schema: z.ZodType<Checked>, environment: NodeJS.ProcessEnv): Checked {
   const given = Object.fromEntries(
     Object.entries(environment)
       .map(([name, value = ""]) => [name, value.trim()] as const)
       .filter(([, value]) => value !== ""),
   );
-  const result = settings.safeParse(given);
+  const result = schema.safeParse(given);
   if (result.success) return result.data;
 
   const faults = result.error.issues.map(({ code, path, message }) => {
@@ -65,4 +72,12 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     return `  ${name} ${name in given || code === "custom" ? message : "is missing"}`;
   });
   throw new OperatorError(["Check these settings (see .env.example):", ...faults].join("\n"));
+}
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  return read(settings, environment);
+}
+
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return read(serverSettings.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }
