@@ -43,6 +43,13 @@ describe("the draw", () => {
     const eligible = await court.citizens(10);
     await author.block({ id: eligible[0].id });
     await eligible[1].block({ id: author.id });
+    await db.insert(entitlements).values({
+      memberId: eligible[2].id,
+      store: "test",
+      storeTransactionId: "a second purchase",
+      product: "lifetime",
+      active: true,
+    });
     for (const reporter of reporters) await report(reporter, post);
     const [{ id }] = (await author.listMyCases()).items;
 
