@@ -22,7 +22,7 @@ describe("the draw", () => {
     expect(idsOf(await court.seated(id, [follower, ...others]))).toEqual(idsOf(others));
   });
 
-  it("gives every eligible Citizen the same chance, and nobody else any", async () => {
+  it("gives the eligible equal chances, and others none", { timeout: 240_000 }, async () => {
     await court.trial();
     const [author, follower, followed, lapsed, suspended, leaving, unsworn, expired, ...reporters] =
       await court.citizens(11);

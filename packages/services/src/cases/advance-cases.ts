@@ -20,18 +20,18 @@ const dueCases = (which: SQL): Statement<(CaseRow & { votes: Votes })[]> =>
       .orderBy(cases.createdAt, cases.id),
   );
 
-const findUntried = dueCases(not(isAnyOf(cases.id)));
+const findRemaining = dueCases(not(isAnyOf(cases.id)));
 const findIfDue = dueCases(eq(cases.id, param.id));
 
 /** Verdicts come before draws, so that catching up seats nobody who is due a suspension. */
 async function findDue({ db, clock }: Services, tried: string[]): Promise<{ id: string }[]> {
   const now = clock.now();
-  const due = await findUntried(db, { now, ids: tried });
+  const due = await findRemaining(db, { now, ids: tried });
   const closing = due.filter((row) => nextStep(row, now).kind === "close");
   return closing.length > 0 ? closing : due;
 }
 
-// A second process waits for a case instead of skipping it, or it would draw for a younger one first.
+// A second process waits for a locked case. By skipping it, it could draw for a younger one first.
 async function advance({ db, clock }: Services, id: string): Promise<void> {
   await transaction(db, async (tx) => {
     const [seen] = await findIfDue(tx, { id, now: clock.now() });

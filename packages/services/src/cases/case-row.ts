@@ -11,7 +11,8 @@ export function sitsOn(caseId: SQLWrapper | string): SQL | undefined {
 }
 
 /** The votes on the `cases` row at hand. */
-export const votes: SQL<Votes> = sql`array(select ${jurySeats.verdict} from ${jurySeats} where ${sitsOn(cases.id)})`;
+export const votes: SQL<Votes> = sql`array(
+  select ${jurySeats.verdict} from ${jurySeats} where ${sitsOn(cases.id)})`;
 
 /** Select these, and hand the row to `presentProgress`. */
 export const progressColumns = {

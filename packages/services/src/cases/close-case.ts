@@ -32,7 +32,7 @@ async function applySanction(
   }
 }
 
-/** Records and enforces the outcome, erases what only the jury needed, and tells all who took part. */
+/** Enforces the outcome, erases what only the jury needed, and tells all who took part. */
 export async function closeCase(tx: Transaction, closing: Closing, now: Date): Promise<void> {
   const { row, verdict } = closing;
   await tx
