@@ -1,5 +1,6 @@
 export { createApp } from "./http/create-app";
 export { answerErrors } from "./http/answer-errors";
+export { allJobs } from "./jobs/all-jobs";
 export { createJobTimer, type JobTimer } from "./jobs/job-timer";
 export { createLog } from "./log";
 export { exitWith, OperatorError } from "./operator-error";
