@@ -50,6 +50,11 @@ export async function startDevServer({
   const url = `http://${host}:${(server.address() as AddressInfo).port}`;
 
   app.use(cors({ origin: PREVIEW_ORIGINS, exposedHeaders: ["Date", "Retry-After"], maxAge: 7200 }));
+  // The app tells the time by this header, so it has to follow the movable clock.
+  app.use((_request, response, next) => {
+    response.set("Date", services.clock.now().toUTCString());
+    next();
+  });
   app.use("/dev", devRoutes(services, jobs));
   app.use(signInBridge());
   app.use(createApp(services, devSite(url)));

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { Gates } from "../components/layout/gates";
-import { SheetHost } from "../components/overlay/sheet-host";
 import { ToastHost } from "../components/overlay/toast-host";
 import { useRuntime } from "../providers/runtime-provider";
 import { ThemeProvider } from "../providers/theme-provider";
@@ -15,10 +14,9 @@ export default function RootLayout(): ReactNode {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <KeyboardProvider>
         <ThemeProvider>
-          <SheetHost>
-            {/* Each account starts from fresh screens. */}
-            <Gates key={memberId} />
-          </SheetHost>
+          {/* Each account starts from fresh screens. */}
+          <Gates key={memberId} />
+
           <ToastHost />
         </ThemeProvider>
       </KeyboardProvider>

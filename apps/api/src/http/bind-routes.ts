@@ -54,7 +54,7 @@ function serve(services: Services, route: Route, handle: AnyHandler): RequestHan
 }
 
 /** Serves every route of the contract behind its own guard and validation. */
-export function bindRoutes(services: Services, handlers: Partial<Handlers<Routes>>): Router {
+export function bindRoutes(services: Services, handlers: Handlers<Routes>): Router {
   const router = express.Router().use(express.json({ limit: maxBodyBytes }));
   for (const [name, handle] of Object.entries(handlers)) {
     const route: Route = routes[name as RouteName];

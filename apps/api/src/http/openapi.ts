@@ -1,4 +1,8 @@
-import { OpenApiGeneratorV31, type RouteConfig } from "@asteasolutions/zod-to-openapi";
+import {
+  OpenApiGeneratorV31,
+  type RouteConfig,
+  type ZodContentObject,
+} from "@asteasolutions/zod-to-openapi";
 import {
   id,
   idempotencyHeader,
@@ -10,7 +14,7 @@ import {
 import { z } from "zod";
 import { version } from "../../package.json";
 
-const json = (schema: z.ZodType) => ({ "application/json": { schema } });
+const json = (schema: z.ZodType): ZodContentObject => ({ "application/json": { schema } });
 
 function describe(operationId: string, route: Route): RouteConfig {
   return {

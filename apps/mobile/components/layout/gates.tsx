@@ -7,6 +7,7 @@ import { usePurchaseDelivery } from "../../hooks/billing/use-purchases";
 import { usePushDelivery } from "../../hooks/notifications/use-push";
 import { useHeldLink } from "../../hooks/use-held-link";
 import { useRuntime } from "../../providers/runtime-provider";
+import { SheetHost } from "../overlay/sheet-host";
 import { PendingBody } from "./not-loaded";
 import { Screen } from "./screen";
 
@@ -38,20 +39,22 @@ export function Gates(): ReactNode {
     );
   return (
     <MeContext value={me}>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={sworn}>
-          <Stack.Screen name="(member)" />
-        </Stack.Protected>
-        <Stack.Protected guard={me?.oathRequired === true}>
-          <Stack.Screen name="(oath)/oath" />
-        </Stack.Protected>
-        <Stack.Protected guard={me !== undefined}>
-          <Stack.Screen name="(account)" />
-        </Stack.Protected>
-        <Stack.Protected guard={me === undefined}>
-          <Stack.Screen name="(signed-out)" />
-        </Stack.Protected>
-      </Stack>
+      <SheetHost>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={sworn}>
+            <Stack.Screen name="(member)" />
+          </Stack.Protected>
+          <Stack.Protected guard={me?.oathRequired === true}>
+            <Stack.Screen name="(oath)/oath" />
+          </Stack.Protected>
+          <Stack.Protected guard={me !== undefined}>
+            <Stack.Screen name="(account)" />
+          </Stack.Protected>
+          <Stack.Protected guard={me === undefined}>
+            <Stack.Screen name="(signed-out)" />
+          </Stack.Protected>
+        </Stack>
+      </SheetHost>
       {me && <AccountChores />}
       {sworn && <MemberChores />}
     </MeContext>

@@ -15,7 +15,9 @@ import { Press } from "../ui/press";
 import { Tag } from "../ui/tag";
 import { Text } from "../ui/text";
 import { FollowButton } from "./follow-button";
-import { SilenceButton } from "./silence-button";
+import { SilenceButton, type SilenceKind } from "./silence-button";
+
+const silenceKinds: SilenceKind[] = ["blocked", "muted"];
 
 function Figure({
   count,
@@ -90,7 +92,7 @@ export function ProfileCard({ member }: { member: Profile }): ReactNode {
           onPress={open("following")}
         />
       </View>
-      {(["blocked", "muted"] as const)
+      {silenceKinds
         .filter((kind) => member[kind])
         .map((kind) => (
           <Notice

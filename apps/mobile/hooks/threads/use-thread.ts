@@ -1,5 +1,5 @@
-import { pageSize, type ApiClient, type Comment } from "@isego/contract";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { pageSize, type ApiClient, type Comment, type Page } from "@isego/contract";
+import { useMutation, useQuery, type QueryKey } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import { isRefusal } from "../../lib/explain";
 import {
@@ -29,7 +29,8 @@ export interface ThreadView {
   linkedId: string | undefined;
 }
 
-const keyOf = ({ postId, sort, linkedId }: ThreadView) => keys.thread(postId, sort, linkedId);
+const keyOf = ({ postId, sort, linkedId }: ThreadView): QueryKey =>
+  keys.thread(postId, sort, linkedId);
 
 /** A comment with what is above it and the first of what is below. Nothing, if it is gone. */
 async function fetchInContext(api: ApiClient, id: string): Promise<Comment[]> {
@@ -48,7 +49,7 @@ async function fetchInContext(api: ApiClient, id: string): Promise<Comment[]> {
 export function useThread(view: ThreadView, foldedIds: ReadonlySet<string>): Paged<ThreadRow> {
   const { api, queryClient } = useRuntime();
   const { postId, sort, linkedId } = view;
-  const fetchPage = (cursor?: string) =>
+  const fetchPage = (cursor?: string): Promise<Page<Comment>> =>
     api.listComments({ id: postId, sort, cursor, repliesPerBranch: REPLIES_PER_BRANCH });
 
   const {
