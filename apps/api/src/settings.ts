@@ -30,7 +30,10 @@ const email = z
 
 /** An issue's message completes a sentence that starts with the setting's name. */
 const serverSettings = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
+  DATABASE_URL: urlThat(
+    (url) => /^postgres(ql)?:$/.test(url.protocol),
+    "must be postgres://user:password@host:port/name, with the password percent-encoded",
+  ),
   DATABASE_POOL_SIZE: wholeNumber(2, 500).default(10),
 
   PUBLIC_URL: urlThat(

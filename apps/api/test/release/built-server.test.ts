@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { readdir, writeFile } from "node:fs/promises";
 import { request } from "node:http";
+import { createConnection } from "node:net";
 import { join } from "node:path";
 import { hostedPages } from "@isego/contract";
 import { connect, quotaUses } from "@isego/database";
@@ -105,14 +106,16 @@ it("lets the keeper publish a charter once, with only the database's address", a
   });
 });
 
-it("answers the request under way at SIGTERM, then exits", async () => {
+it("drops an unused connection at SIGTERM, answers the request under way, and exits", async () => {
   const { url, log, child, exitCode } = await release.startServer(settings);
+  const unused = createConnection(Number(new URL(url).port), "127.0.0.1");
+  await once(unused, "connect");
   const headers = { "Content-Type": "application/json", Expect: "100-continue" };
   const call = request(`${url}/auth/signin`, { method: "POST", headers });
   await once(call, "continue");
 
   child.kill("SIGTERM");
-  await expect.poll(() => log.at(-1).message, { timeout: 15_000 }).toBe("stopping");
+  await once(unused, "close");
   const [response] = await once(
     call.end(JSON.stringify({ email: newEmail(), password })),
     "response",

@@ -21,7 +21,8 @@ it("takes the example once its blanks are filled in, and listens on loopback", (
 
 it.each([
   ["DATABASE_URL", "", "is missing"],
-  ["DATABASE_URL", "mysql://isego:secret@db.example", "must start with postgres://"],
+  ["DATABASE_URL", "mysql://isego:secret@db.example", "must be postgres://"],
+  ["DATABASE_URL", "postgres://isego:secret#1@db.example/isego", "must be postgres://"],
   ["PUBLIC_URL", "http://isego.example", "must be an https address"],
   ["PUBLIC_URL", "https://isego.example/api", "must be an https address with no path"],
   ["PORT", "eighty", "must be a whole number"],
