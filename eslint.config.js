@@ -48,6 +48,9 @@ export default defineConfig(
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
 
+  // Playwright reads a fixture's needs from its first parameter, even when there are none.
+  { files: ["e2e/**"], rules: { "no-empty-pattern": "off" } },
+
   layer(
     ["packages/contract/**"],
     ["@isego/*", "node:*"],

@@ -1,30 +1,28 @@
 import type { Device, PushPermission } from "@isego/mobile/device/device";
 import { showToast } from "@isego/mobile/stores/overlay-store";
+import { browserKeys } from "../stand-ins/browser-keys";
 import { SignInFrame } from "./sign-in-frame";
 
-const VAULT_KEY = "dev/vault";
-const PUSH_TOKEN_KEY = "dev/push-token";
-
 const permission = async (): Promise<PushPermission> =>
-  localStorage.getItem(PUSH_TOKEN_KEY) ? "granted" : "undetermined";
+  localStorage.getItem(browserKeys.pushToken) ? "granted" : "undetermined";
 
 /** Stand-ins for what only a phone has. */
 export const browserDevice: Omit<Device, "apiUrl" | "billing"> = {
   SignInView: SignInFrame,
 
   vault: {
-    read: async () => localStorage.getItem(VAULT_KEY),
-    write: async (secret) => localStorage.setItem(VAULT_KEY, secret),
-    erase: async () => localStorage.removeItem(VAULT_KEY),
+    read: async () => localStorage.getItem(browserKeys.vault),
+    write: async (secret) => localStorage.setItem(browserKeys.vault, secret),
+    erase: async () => localStorage.removeItem(browserKeys.vault),
   },
 
   push: {
     permission,
     ask() {
-      localStorage.setItem(PUSH_TOKEN_KEY, `ExpoPushToken[${crypto.randomUUID()}]`);
+      localStorage.setItem(browserKeys.pushToken, `ExpoPushToken[${crypto.randomUUID()}]`);
       return permission();
     },
-    token: async () => localStorage.getItem(PUSH_TOKEN_KEY) ?? "",
+    token: async () => localStorage.getItem(browserKeys.pushToken) ?? "",
     // To tap a push, dispatch `new CustomEvent("pushtap", { detail: notificationId })` on the window.
     listen({ tap }) {
       const onTap = (event: Event): void => tap((event as CustomEvent<string>).detail);

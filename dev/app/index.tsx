@@ -6,10 +6,11 @@ import { openURL } from "expo-linking";
 import { use, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { browserDevice } from "./browser-device";
+import { browserKeys } from "../stand-ins/browser-keys";
 import { createTestBilling } from "./test-billing";
 
-// An export that was given no address is served by the dev server itself.
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? window.location.origin;
+// The exported preview serves many test servers, so whoever opens it leaves the address.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL || (localStorage.getItem(browserKeys.apiUrl) ?? "");
 
 // Loaded only on a phone, since some of its libraries complain as soon as a browser imports them.
 const platformDevice =

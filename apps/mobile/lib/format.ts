@@ -3,6 +3,7 @@ import { intlFormat } from "date-fns/intlFormat";
 import { isSameYear } from "date-fns/isSameYear";
 import { getLocales } from "expo-localization";
 import { t } from "i18next";
+import { serverNow } from "../stores/clock-store";
 import { currentLocale } from "./language";
 
 type Moment = string | number | Date;
@@ -14,7 +15,7 @@ const dateStyles = {
   day: { day: "numeric", month: "short" },
   date: { day: "numeric", month: "long", year: "numeric" },
   month: { month: "long", year: "numeric" },
-  moment: { day: "numeric", month: "short", year: "numeric", hour: "numeric", minute: "2-digit" },
+  moment: { day: "numeric", month: "short", hour: "2-digit", minute: "2-digit" },
 } as const;
 
 /** In the phone's time zone, and by its region's habits where it is set to the app's language. */
@@ -22,7 +23,8 @@ export function formatDate(moment: Moment, style: keyof typeof dateStyles): stri
   const language = currentLocale();
   const regional = getLocales().find(({ languageCode }) => languageCode === language);
   const locale = regional?.regionCode ? `${language}-${regional.regionCode}` : language;
-  return intlFormat(moment, dateStyles[style], { locale });
+  const year = isSameYear(moment, serverNow()) ? undefined : "numeric";
+  return intlFormat(moment, { year, ...dateStyles[style] }, { locale });
 }
 
 /** "12 min", "3 h" and "5 d", then the date. */
@@ -32,7 +34,7 @@ export function formatAge(moment: Moment, now: number): string {
   if (minutes < HOUR) return t("time.minutes", { n: minutes });
   if (minutes < DAY) return t("time.hours", { n: Math.floor(minutes / HOUR) });
   if (minutes < 7 * DAY) return t("time.days", { n: Math.floor(minutes / DAY) });
-  return formatDate(moment, isSameYear(moment, now) ? "day" : "date");
+  return formatDate(moment, "day");
 }
 
 /** Rounded down, so that it never promises time that isn't there. */

@@ -14,7 +14,7 @@ import { MenuRow } from "../../components/ui/menu-row";
 import { Text } from "../../components/ui/text";
 import { useLocale } from "../../hooks/account/use-locale";
 import { useMe } from "../../hooks/account/use-me";
-import { useManageSubscription } from "../../hooks/billing/use-purchases";
+import { useManageSubscription, useRestore } from "../../hooks/billing/use-purchases";
 import { useOpenHostedPage } from "../../hooks/use-hosted-page";
 import { languageNames } from "../../lib/language";
 import { paths } from "../../lib/paths";
@@ -25,6 +25,7 @@ export default function Settings(): ReactNode {
   const { oathRequired, citizenSource } = useMe();
   const locale = useLocale();
   const openPage = useOpenHostedPage();
+  const restore = useRestore();
   const manage = useManageSubscription();
 
   return (
@@ -42,6 +43,14 @@ export default function Settings(): ReactNode {
             />
           )}
           <MenuRow icon="open-in-new" label={t("subscription.manage")} onPress={manage.mutate} />
+          {!oathRequired && (
+            <MenuRow
+              icon="restore"
+              label={t("upgrade.restore")}
+              busy={restore.isPending}
+              onPress={restore.mutate}
+            />
+          )}
         </Card>
         <Card tight>
           <MenuRow

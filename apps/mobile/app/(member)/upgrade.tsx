@@ -12,7 +12,6 @@ import { Text } from "../../components/ui/text";
 import { useMe } from "../../hooks/account/use-me";
 import { useRestore } from "../../hooks/billing/use-purchases";
 import { useOpenHostedPage } from "../../hooks/use-hosted-page";
-import { showToast } from "../../stores/overlay-store";
 
 const benefits = [
   { name: "organise", icon: "groups" },
@@ -25,8 +24,6 @@ export default function Upgrade(): ReactNode {
   const isCitizen = useMe().tier === "citizen";
   const restore = useRestore();
   const openPage = useOpenHostedPage();
-  const onRestored = (found: boolean): void =>
-    found ? showToast(t("upgrade.restored")) : showToast(t("upgrade.nothingToRestore"), "error");
 
   return (
     <Screen title={t("upgrade.title")}>
@@ -57,7 +54,7 @@ export default function Upgrade(): ReactNode {
               look="bare"
               label={t("upgrade.restore")}
               busy={restore.isPending}
-              onPress={() => restore.mutate(undefined, { onSuccess: onRestored })}
+              onPress={restore.mutate}
             />
           </View>
           <Button

@@ -65,7 +65,7 @@ export function TextField<Values extends FieldValues, Checked>({
         placeholderTextColor={useColours()["ink-faint"]}
         className={clsx(
           "rounded-field border bg-raised px-3.5 py-3 font-regular text-[16px] text-ink web:outline-none",
-          rule.oneLine ? "min-h-12" : "min-h-24",
+          rule.oneLine ? "min-h-12" : "min-h-20",
           message ? "border-danger" : "border-line focus:border-accent",
         )}
       />

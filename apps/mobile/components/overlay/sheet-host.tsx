@@ -79,7 +79,7 @@ function OpenSheet({
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           onAccessibilityEscape={closeSheet}
-          className="w-full max-w-column gap-4 self-center px-5"
+          className="w-full max-w-column gap-3 self-center px-5"
           style={{ paddingBottom: bottom + BOTTOM_GAP }}
         >
           {children}

@@ -15,7 +15,6 @@ import { useCharter } from "../../hooks/account/use-charter";
 import { useGuard } from "../../hooks/account/use-me";
 import { useDraftForm } from "../../hooks/data/use-draft-form";
 import { useSubmitReport } from "../../hooks/jury/use-cases";
-import { articleName } from "../../lib/describe";
 import { haptics } from "../../lib/haptics";
 import { reportFailure } from "../../runtime/report-failure";
 import { closeSheet, openSheet } from "../../stores/overlay-store";
@@ -25,9 +24,8 @@ import { NotLoaded } from "../layout/not-loaded";
 import { SilenceRows } from "../member/silence-rows";
 import { SheetHeading } from "../overlay/sheet-heading";
 import { Button } from "../ui/button";
-import { ChoiceGroup, ChoiceRow } from "../ui/choice-row";
-import { Markdown } from "../ui/markdown";
 import { Notice } from "../ui/notice";
+import { ArticleChoice } from "./article-choice";
 
 const schema = z.object({ articleCode: z.string().min(1), note: memberText(textRules.reportNote) });
 
@@ -75,20 +73,9 @@ function ReportSheet({ type, item }: { type: ItemType; item: Item }): ReactNode 
     <>
       <SheetHeading title={t("report.title")} hint={t("report.hint")} />
       {!charter.data && <NotLoaded query={charter} />}
-      <ChoiceGroup label={t("report.article")}>
-        {charter.data?.articles
-          .filter(({ reportable }) => reportable)
-          .map((article) => (
-            <ChoiceRow
-              key={article.code}
-              label={articleName(article)}
-              checked={article.code === chosenCode}
-              onPress={() => choose(article.code)}
-            >
-              {article.code === chosenCode && <Markdown source={article.body} variant="caption" />}
-            </ChoiceRow>
-          ))}
-      </ChoiceGroup>
+      {charter.data && (
+        <ArticleChoice charter={charter.data} chosenCode={chosenCode} onChoose={choose} />
+      )}
       <FieldError message={fieldState.error && t("report.chooseArticle")} />
       <TextField
         inSheet

@@ -12,7 +12,9 @@ export function SubscriptionStatus(): ReactNode {
 
   function describe(): string {
     if (citizenSource === "none") return t("subscription.free");
-    if (citizenUntil === null) return t("subscription.lifetime");
+    // Beside a lifetime purchase, what renews is an older yearly one.
+    if (citizenUntil === null)
+      return t(entitlement?.willRenew ? "upgrade.stopRenewal" : "subscription.lifetime");
     const date = formatDate(citizenUntil, "date");
     if (!entitlement) return t("subscription.paidUntil", { date });
     return t(entitlement.willRenew ? "subscription.renews" : "subscription.ends", { date });

@@ -37,7 +37,7 @@ export function ChoiceRow({
       disabled={disabled}
       onPress={onPress}
       className={clsx(
-        "min-h-12 flex-row gap-3 rounded-field border-2 px-3 py-2.5",
+        "min-h-11 flex-row gap-3 rounded-field border-2 px-3 py-2",
         checked ? "border-accent bg-wash" : "border-raised bg-raised",
       )}
     >

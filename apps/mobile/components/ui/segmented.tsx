@@ -26,7 +26,7 @@ export function Segmented<const Value extends string>({
           aria-selected={value === selected}
           onPress={() => onSelect(value)}
           className={clsx(
-            "min-h-11 grow items-center justify-center rounded-full px-2",
+            "min-h-11 min-w-[28%] grow items-center justify-center rounded-full px-2",
             value === selected && "bg-accent",
           )}
         >

@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
 import type { StoreProduct } from "../../device/billing";
 import { requireOnline } from "../../lib/connection";
 import {
@@ -21,6 +22,7 @@ import { entities } from "../../runtime/entities";
 import { keys } from "../../runtime/keys";
 import { refresh } from "../../runtime/refresh";
 import type { Runtime } from "../../runtime/start-runtime";
+import { showToast } from "../../stores/overlay-store";
 import { useMe } from "../account/use-me";
 import { useOnline } from "../use-online";
 
@@ -61,8 +63,13 @@ function useStoreCall<Result, Input = void>(
 
 export const useBuy = (): UseMutationResult<BuyOutcome, Error, Product> => useStoreCall(buy);
 
-export const useRestore = (): UseMutationResult<boolean, Error, void> =>
-  useStoreCall(restorePurchases);
+export function useRestore(): UseMutationResult<void, Error, void> {
+  const { t } = useTranslation();
+  return useStoreCall(async (checkout) => {
+    if (await restorePurchases(checkout)) showToast(t("upgrade.restored"));
+    else showToast(t("upgrade.nothingToRestore"), "error");
+  });
+}
 
 export const useManageSubscription = (): UseMutationResult<void, Error, void> =>
   useStoreCall(({ billing }) => billing.openManagement());
