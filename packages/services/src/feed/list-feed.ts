@@ -35,7 +35,8 @@ const sifted = sql`
  * the page can add to it, and nothing that is older than the last of those posts.
  */
 function merged(source: AnyPgColumn, sourceIds: SQL): SQL {
-  const ofSource = [eq(source, sql`source_id`), isListed(posts)];
+  // `is true` keeps it a filter on the index scan. As a join, it would sort a source's every post.
+  const ofSource = [eq(source, sql`source_id`), isLive(posts), sql`${isListed(posts)} is true`];
   const latestOfEach = sql`select * from (${sourceIds}) sources (source_id),
     lateral (${pickNewest(postTimeline, { where: ofSource, limit: 1 })}) latest`;
   const oldestTime = sql`(select case when count(*) = ${newestFirst.limit}

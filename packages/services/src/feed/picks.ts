@@ -60,6 +60,6 @@ export function shortcutOr(shortcut: SQL, thorough: SQL): SQL {
 export const pickedPage = {
   of: (picks: SQL): SQL => sql`(${firstPageOf(picks)}) page`,
   id: sql`page.id`,
-  listedAt: sql<string>`page.listed_at`,
+  listedAt: sql`page.listed_at`,
   order: newestFirst.orderBy(sql`page.listed_at`, sql`page.id`),
 };

@@ -1,10 +1,11 @@
 import type { Page, PageQuery, Post } from "@isego/contract";
-import { posts, prepared } from "@isego/database";
-import { eq, type SQL } from "drizzle-orm";
+import { posts, preparedSql } from "@isego/database";
+import { sql, type SQL } from "drizzle-orm";
 import type { Call } from "../core";
 import { newestFirst, toPage } from "../core/paging";
 import { seenBy } from "../core/sql";
-import { postColumns, presentPosts } from "../posts/present-posts";
+import { selectList } from "../items/select-list";
+import { postColumns, presentPosts, type PostRow } from "../posts/present-posts";
 import { pickedPage, type Timeline } from "./picks";
 
 export const postTimeline: Timeline = { table: posts, id: posts.id, time: posts.createdAt };
@@ -13,13 +14,11 @@ export const postTimeline: Timeline = { table: posts, id: posts.id, time: posts.
 export type PostList = (call: Call, query: PageQuery, values?: object) => Promise<Page<Post>>;
 
 export function postList(picks: SQL): PostList {
-  const findPage = prepared((db) =>
-    db
-      .select({ ...postColumns, listedAt: pickedPage.listedAt })
-      .from(posts)
-      .innerJoin(pickedPage.of(picks), eq(posts.id, pickedPage.id))
-      .orderBy(pickedPage.order),
-  );
+  const findPage = preparedSql<PostRow & { listedAt: string }>(sql`
+    select ${selectList({ ...postColumns, listedAt: sql`${pickedPage.listedAt}::text` })}
+    from posts join ${pickedPage.of(picks)} on posts.id = ${pickedPage.id}
+    order by ${pickedPage.order}`);
+
   return async (call, query, values) => {
     const rows = await findPage(call.db, {
       ...seenBy(call),

@@ -14,7 +14,7 @@ import { findLinks } from "../items/find-links";
 import { lockOwnItem } from "../items/lock-item";
 import { notify } from "../notifications/notify";
 import { searchTermsOf } from "../search/terms";
-import { getWrittenPost } from "./get-post";
+import { getPost } from "./get-post";
 
 async function keepRevision(tx: Transaction, postId: string, text: string): Promise<void> {
   const edits = await tx.$count(postRevisions, eq(postRevisions.postId, postId));
@@ -48,5 +48,5 @@ export async function editPost(call: Call, { id, text }: CheckedInput<"editPost"
       .where(eq(postSearchEntries.postId, id));
     await notify(tx, mentioned, { kind: "mention", actorId: viewerId, postId: id }, now);
   });
-  return getWrittenPost(call, id);
+  return getPost(call, { id });
 }

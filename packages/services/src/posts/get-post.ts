@@ -1,33 +1,28 @@
 import { Refusal, type Post } from "@isego/contract";
-import { onlyRow, posts, prepared, type Queryable } from "@isego/database";
+import { posts, prepared, preparedSql, type Queryable } from "@isego/database";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Call } from "../core";
 import { param, seenBy } from "../core/sql";
+import { selectList } from "../items/select-list";
 import { isReadable } from "../visibility";
-import { postColumns, presentPosts } from "./present-posts";
+import { postColumns, presentPosts, type PostRow } from "./present-posts";
 
 /** The viewer can open the `posts` row at hand and its thread, if only as a placeholder. */
 export const canOpenPost: SQL<boolean> = sql`(${isReadable(posts)} or ${posts.state} = 'hidden'
   or (${posts.state} = 'deleted' and ${posts.commentCount} > 0))`;
 
-const isAskedFor = eq(posts.id, param.id);
-const findAnyPost = prepared((db) => db.select(postColumns).from(posts).where(isAskedFor));
-const findPost = prepared((db) =>
-  db.select(postColumns).from(posts).where(and(isAskedFor, canOpenPost)),
+const isAskedFor = and(eq(posts.id, param.id), canOpenPost);
+const findPost = preparedSql<PostRow>(
+  sql`select ${selectList(postColumns)} from posts where ${isAskedFor}`,
 );
 const findAccess = prepared((db) =>
-  db.select({ readable: postColumns.readable }).from(posts).where(and(isAskedFor, canOpenPost)),
+  db.select({ readable: postColumns.readable }).from(posts).where(isAskedFor),
 );
 
 export async function getPost(call: Call, { id }: { id: string }): Promise<Post> {
   const [post] = await presentPosts(call.db, await findPost(call.db, { ...seenBy(call), id }));
   if (!post) throw new Refusal("not_found");
   return post;
-}
-
-/** The answer to a write. A repeated send gets its post even if that is deleted by now. */
-export async function getWrittenPost(call: Call, id: string): Promise<Post> {
-  return onlyRow(await presentPosts(call.db, await findAnyPost(call.db, { ...seenBy(call), id })));
 }
 
 /** Refuses exactly where `getPost` does. */

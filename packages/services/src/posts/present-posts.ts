@@ -18,12 +18,10 @@ export const postColumns = {
   space: sql<Post["space"]>`(select json_build_object('id', spaces.id, 'name', spaces.name)
     from ${spaces} where ${eq(spaces.id, posts.spaceId)})`,
   editedAt: posts.editedAt,
-  reactions: {
-    agree: posts.agreeCount,
-    disagree: posts.disagreeCount,
-    insightful: posts.insightfulCount,
-    thanks: posts.thanksCount,
-  },
+  agree: posts.agreeCount,
+  disagree: posts.disagreeCount,
+  insightful: posts.insightfulCount,
+  thanks: posts.thanksCount,
   myReaction: sql<ReactionKind | null>`(select kind from ${reactions}
     where ${eq(reactions.memberId, param.viewerId)} and ${eq(reactions.postId, posts.id)})`,
   commentCount: posts.commentCount,
@@ -39,22 +37,28 @@ export const postColumns = {
   ),
 };
 
-interface PostRow extends ItemRow, Omit<Post, keyof ItemRow | "mentions" | "editedAt"> {
-  editedAt: Date | null;
-}
+export type PostRow = ItemRow &
+  Post["reactions"] &
+  Omit<Post, keyof ItemRow | "mentions" | "reactions" | "editedAt"> & { editedAt: Date | null };
 
 const NO_REACTIONS = { agree: 0, disagree: 0, insightful: 0, thanks: 0 };
 
+function countsOf({ agree, disagree, insightful, thanks }: PostRow): Post["reactions"] {
+  return { agree, disagree, insightful, thanks };
+}
+
 export async function presentPosts(db: Queryable, rows: PostRow[]): Promise<Post[]> {
   const presentItem = await itemPresenter(db, rows);
-  return rows.map((row) => ({
-    ...presentItem(row),
-    space: row.readable ? row.space : null,
-    editedAt: row.readable && row.editedAt ? row.editedAt.toISOString() : null,
-    reactions: row.readable ? row.reactions : NO_REACTIONS,
-    myReaction: row.readable ? row.myReaction : null,
-    commentCount: row.commentCount,
-    saved: row.readable && row.saved,
-    conversationMuted: row.conversationMuted,
-  }));
+  // Adding fields after a spread is many times slower in V8.
+  return rows.map((row) =>
+    Object.assign(presentItem(row), {
+      space: row.readable ? row.space : null,
+      editedAt: row.readable && row.editedAt ? row.editedAt.toISOString() : null,
+      reactions: row.readable ? countsOf(row) : NO_REACTIONS,
+      myReaction: row.readable ? row.myReaction : null,
+      commentCount: row.commentCount,
+      saved: row.readable && row.saved,
+      conversationMuted: row.conversationMuted,
+    }),
+  );
 }
