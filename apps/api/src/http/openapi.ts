@@ -12,7 +12,7 @@ import {
   type Route,
 } from "@isego/contract";
 import { z } from "zod";
-import { version } from "../../package.json";
+import manifest from "../../package.json" with { type: "json" };
 
 const json = (schema: z.ZodType): ZodContentObject => ({ "application/json": { schema } });
 
@@ -55,7 +55,7 @@ export function describeApi(publicUrl: string): object {
     })),
   ]).generateDocument({
     openapi: "3.1.0",
-    info: { title: "Isego", version },
+    info: { title: "Isego", version: manifest.version },
     servers: [{ url: publicUrl }],
   });
 }
