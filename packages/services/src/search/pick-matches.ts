@@ -2,10 +2,11 @@ import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { newestFirst } from "../core/paging";
 import { pickNewest, shortcutOr, type Timeline } from "../feed/picks";
 
-const ROWS_TO_SIFT = 10_000;
+/** Sifting a row costs about a thirtieth of fetching one that the index found. */
+const ROWS_TO_SIFT = 25_000;
 
-/** The placeholder takes what `searchQueryOf` gives. */
-export const searchQuery: SQL = sql`${sql.placeholder("searchQuery")}::tsquery`;
+/** Takes what `searchQueryOf` gives. Behind a `select`, so that one plan serves every word. */
+export const searchQuery: SQL = sql`(select ${sql.placeholder("searchQuery")}::tsquery)`;
 
 export function matches(searchTerms: SQLWrapper): SQL<boolean> {
   return sql`${searchTerms} @@ ${searchQuery}`;
