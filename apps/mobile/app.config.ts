@@ -1,8 +1,12 @@
+// Expo compiles only this file. This lets it import TypeScript.
+import "tsx/cjs";
 import { palette } from "@isego/contract/palette";
 import type { ExpoConfig } from "expo/config";
 import { version } from "./package.json";
 
 const appId = "org.isego.app";
+// The stores take an upload only under a higher number than the last.
+const buildNumber = process.env.BUILD_NUMBER || "1";
 
 const config: ExpoConfig = {
   name: "Isego",
@@ -13,9 +17,16 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: appId, supportsTablet: true },
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber,
+    supportsTablet: true,
+    // Only the system's own HTTPS and Keychain.
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {

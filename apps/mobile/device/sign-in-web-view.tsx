@@ -15,6 +15,10 @@ export function SignInWebView({ url, title, onMessage, onFailure }: SignInViewPr
       // `originWhitelist` matches by prefix, so it can't be the check.
       onShouldStartLoadWithRequest={(request) => isSameOrigin(request.url, url)}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.url, nativeEvent.data)}
+      allowsBackForwardNavigationGestures
+      // The system may end the page while its reader fetches the code, and leave the view blank.
+      onContentProcessDidTerminate={onFailure}
+      onRenderProcessGone={onFailure}
       onError={onFailure}
       onHttpError={({ nativeEvent }) =>
         GATEWAY_ERRORS.includes(nativeEvent.statusCode) && onFailure()
