@@ -1,4 +1,4 @@
-import { connect } from "@isego/database";
+import { connect, type PoolOptions } from "@isego/database";
 import type { Log, Services } from "@isego/services";
 import { createMailbox, type Mailbox } from "../stand-ins/mailbox";
 import { createMovableClock, type MovableClock } from "../stand-ins/movable-clock";
@@ -14,8 +14,13 @@ export interface DevServices extends Services {
   testStore: TestStore;
 }
 
-export async function createDevServices(databaseUrl: string, log: Log): Promise<DevServices> {
-  const db = connect(databaseUrl);
+/** Patient with the database unless told otherwise, so that a busy machine fails no test. */
+export async function createDevServices(
+  databaseUrl: string,
+  log: Log,
+  pool: PoolOptions = { patient: true },
+): Promise<DevServices> {
+  const db = connect(databaseUrl, pool);
   const clock = await createMovableClock(db);
   const testStore = await createTestStore(db, clock);
   return {

@@ -12,6 +12,7 @@ export async function launchApi(host: string, log: Log): Promise<DevServer> {
     log,
     port: await readFreePort("PORT", 4000, host),
     databaseUrl: await findOrCreateDatabase(),
+    pool: { patient: false },
     beforeListening: (services) => prepareTown(services, { seed }),
   });
   server.jobs.start();

@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { createApp, createJobTimer, prepareDatabase, type JobTimer } from "@isego/api";
+import type { PoolOptions } from "@isego/database";
 import type { Log } from "@isego/services";
 import cors from "cors";
 import express from "express";
@@ -15,6 +16,7 @@ const PREVIEW_ORIGINS = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 interface DevServerOptions {
   databaseUrl: string;
+  pool?: PoolOptions;
   log: Log;
   /** 0 takes any free one. */
   port: number;
@@ -34,12 +36,13 @@ export interface DevServer {
 /** The real server, with stand-ins handed in and the `/dev` routes in front. */
 export async function startDevServer({
   databaseUrl,
+  pool,
   log,
   port,
   host = "127.0.0.1",
   beforeListening,
 }: DevServerOptions): Promise<DevServer> {
-  const services = await createDevServices(databaseUrl, log);
+  const services = await createDevServices(databaseUrl, log, pool);
   await prepareDatabase(services);
   await beforeListening?.(services);
   const jobs = createJobTimer(services);

@@ -12,7 +12,7 @@ export const systemClock: Clock = { now: () => new Date() };
 export function createRealServices(settings: Settings): Services {
   const log = createLog("info");
   return {
-    db: connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+    db: connect(settings.DATABASE_URL, { size: settings.DATABASE_POOL_SIZE }),
     clock: systemClock,
     log,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),

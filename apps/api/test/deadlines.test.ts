@@ -93,7 +93,7 @@ describe("after downtime", () => {
 describe("two processes running the jobs at once", () => {
   it("give one jury, to the older case, one round of substitutes and one verdict", async () => {
     const log = { info: vi.fn(), error: vi.fn() };
-    const otherDb = connect(server.databaseUrl, 2);
+    const otherDb = connect(server.databaseUrl, { size: 2, patient: true });
     onTestFinished(() => otherDb.$client.end());
     async function runTogetherAfter(hours: number) {
       await clock.advance(hours * 60);

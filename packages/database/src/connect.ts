@@ -1,5 +1,6 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
+import { briefLimits, cancelHangUp, hangUpAfter, patientLimits } from "./time-limits";
 
 /** The pool. Reads go straight to it; writes go through `transaction`. */
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -11,17 +12,28 @@ export type Queryable = Database | Transaction;
 
 export const drizzleOptions = { casing: "snake_case" } as const;
 
-const CONNECT_TIMEOUT_MS = 3000;
+export interface PoolOptions {
+  size?: number;
+  /** Nobody is waiting for an answer, so work may take minutes. */
+  patient?: boolean;
+}
 
-export function connect(url: string, poolSize = 10): Database {
+export function connect(url: string, { size = 10, patient = false }: PoolOptions = {}): Database {
+  const { waitMs, workMs } = patient ? patientLimits : briefLimits;
   const pool = new pg.Pool({
     connectionString: url,
-    max: poolSize,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    max: size,
+    connectionTimeoutMillis: waitMs,
     keepAlive: true,
+    keepAliveInitialDelayMillis: waitMs,
+    // With these, PostgreSQL frees the locks of a process that it can no longer hear.
+    idle_in_transaction_session_timeout: waitMs,
+    statement_timeout: workMs,
     // Compiling takes longer than any of our queries does.
     options: "-c jit=off",
   });
+  pool.on("acquire", (client) => hangUpAfter(client, workMs));
+  pool.on("release", (_error, client) => cancelHangUp(client));
 
   // A lost connection fails its query, which is where we answer for it. Unheard, these events
   // would also end the process.

@@ -1,8 +1,14 @@
 export { newId } from "./columns";
-export { connect, type Database, type Queryable, type Transaction } from "./connect";
+export {
+  connect,
+  type Database,
+  type PoolOptions,
+  type Queryable,
+  type Transaction,
+} from "./connect";
 export { isMissingReference, isOutage, postgresError } from "./errors";
 export { migrate } from "./migrate";
 export { onlyRow } from "./only-row";
 export { prepared, preparedSql, type Statement } from "./prepared";
 export * from "./tables";
-export { advisoryLock, transaction } from "./transaction";
+export { advisoryLock, allowLongWork, transaction } from "./transaction";

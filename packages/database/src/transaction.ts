@@ -4,6 +4,7 @@ import type pg from "pg";
 import { drizzleOptions, type Database, type Transaction } from "./connect";
 import { isDeadlock } from "./errors";
 import { perObject } from "./per-object";
+import { hangUpAfter, patientLimits } from "./time-limits";
 
 const MAX_ATTEMPTS = 4;
 
@@ -49,4 +50,10 @@ export async function transaction<Result>(
 /** Waits for, and holds until the transaction ends, a lock on something that has no row. */
 export async function advisoryLock(tx: Transaction, name: string): Promise<void> {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+}
+
+/** Gives a job's transaction minutes in place of seconds: no page size bounds its work. */
+export async function allowLongWork(tx: Transaction): Promise<void> {
+  await tx.execute(`set local statement_timeout = ${patientLimits.workMs}`);
+  hangUpAfter(tx.$client, patientLimits.workMs);
 }

@@ -4,8 +4,8 @@ import { allJobs } from "./all-jobs";
 const TICK_MS = 5000;
 
 export interface JobTimer {
-  /** Runs what is due every few seconds from now on. */
-  start(): void;
+  /** Runs what is due at every tick from now on. */
+  start(tickMs?: number): void;
   /** Resolves once everything that is due now has run. */
   runDue(): Promise<void>;
   /** Resolves once the jobs that are under way have finished. */
@@ -13,7 +13,7 @@ export interface JobTimer {
 }
 
 /** Each job keeps its own pace, so a stalled store delays no verdict. */
-export function createJobTimer(services: Services, jobs: Job[] = allJobs): JobTimer {
+export function createJobTimer(services: Services): JobTimer {
   const underWay = new Map<Job, Promise<void>>();
   let interval: NodeJS.Timeout | undefined;
 
@@ -29,11 +29,11 @@ export function createJobTimer(services: Services, jobs: Job[] = allJobs): JobTi
   }
 
   return {
-    start() {
-      interval = setInterval(() => jobs.forEach((job) => void run(job)), TICK_MS);
+    start(tickMs = TICK_MS) {
+      interval = setInterval(() => allJobs.forEach((job) => void run(job)), tickMs);
     },
     async runDue() {
-      for (const job of jobs) {
+      for (const job of allJobs) {
         // A run that began earlier may have missed what is due now.
         await underWay.get(job);
         await run(job);

@@ -1,4 +1,4 @@
-import { transaction, type Transaction } from "@isego/database";
+import { allowLongWork, transaction, type Transaction } from "@isego/database";
 import { and, eq, lte, notInArray, type SQL } from "drizzle-orm";
 import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
 import { dueRowsJob, type Job } from "./job";
@@ -39,7 +39,9 @@ export function deadlineJob<Table extends TableWithId>(rows: Deadlines<Table>): 
           .from(table)
           .where(and(eq(table.id, id), isDue(now)))
           .for("no key update", { skipLocked: true });
-        if (row) await rows.settle(tx, row, now);
+        if (!row) return;
+        await allowLongWork(tx);
+        await rows.settle(tx, row, now);
       }),
   });
 }
