@@ -29,8 +29,9 @@ export function connect(url: string, { size = 10, patient = false }: PoolOptions
     // With these, PostgreSQL frees the locks of a process that it can no longer hear.
     idle_in_transaction_session_timeout: waitMs,
     statement_timeout: workMs,
-    // Compiling takes longer than any of our queries does.
-    options: "-c jit=off",
+    // Compiling takes longer than any of our queries does, and the default page cost is a
+    // spinning disk's.
+    options: "-c jit=off -c random_page_cost=1.1",
   });
   pool.on("acquire", (client) => hangUpAfter(client, workMs));
   pool.on("release", (_error, client) => cancelHangUp(client));
