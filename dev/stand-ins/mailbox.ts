@@ -14,3 +14,6 @@ export function createMailbox(): Mailbox {
     read: (to) => mails.filter((mail) => !to || mail.to === to.trim().toLowerCase()),
   };
 }
+
+/** The sign-in code in a mail's text, if it has one. */
+export const codeIn = (text = ""): string => text.match(/\b\d{6}\b/)?.[0] ?? "";

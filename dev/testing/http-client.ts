@@ -1,8 +1,13 @@
-import { createClient, Refusal, refusalBody, type ApiClient } from "@isego/contract";
+import {
+  createClient,
+  Refusal,
+  refusalBody,
+  type ApiClient,
+  type Transport,
+} from "@isego/contract";
 
-/** The typed client over HTTP, for tests and tools. */
-export function httpClient(url: string, token?: string): ApiClient {
-  return createClient(async ({ method, path, query = {}, body, headers }) => {
+export function httpTransport(url: string, token?: string): Transport {
+  return async ({ method, path, query = {}, body, headers }) => {
     const search = new URLSearchParams();
     for (const [name, value] of Object.entries(query)) {
       if (value !== undefined) search.set(name, String(value));
@@ -20,5 +25,10 @@ export function httpClient(url: string, token?: string): ApiClient {
     const answer: unknown = await response.json();
     if (!response.ok) throw Refusal.fromBody(refusalBody.parse(answer));
     return answer;
-  });
+  };
+}
+
+/** The typed client over HTTP, for tests and tools. */
+export function httpClient(url: string, token?: string): ApiClient {
+  return createClient(httpTransport(url, token));
 }

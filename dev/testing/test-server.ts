@@ -1,21 +1,17 @@
 import { randomUUID } from "node:crypto";
 import { createLog } from "@isego/api";
 import type { ApiClient } from "@isego/contract";
-import { entitlements, members, transaction } from "@isego/database";
+import { entitlements, members } from "@isego/database";
 import type { Log } from "@isego/services";
-import { createMember, openSession } from "@isego/services/auth";
 import { eq } from "drizzle-orm";
 import { createThrowawayDatabase } from "../database";
 import { startDevServer, type DevServer } from "../server/start-dev-server";
 import { checkedClient } from "./checked-client";
+import { enrol, type Enrolled } from "./enrol";
 import { httpClient } from "./http-client";
 
 /** A signed-in member, who can call every route: `await mara.follow({ id: teo.id })`. */
-export interface TestMember extends ApiClient {
-  id: string;
-  email: string;
-  token: string;
-}
+export type TestMember = ApiClient & Enrolled;
 
 export interface TestServer extends DevServer {
   databaseUrl: string;
@@ -40,14 +36,9 @@ export async function startTestServer(log: Log = createLog("error")): Promise<Te
 
   const client = (token?: string): ApiClient => checkedClient(httpClient(server.url, token));
 
-  // Skips the mailed code and the slow password hash; the sign-in tests go through both.
   async function unsworn(): Promise<TestMember> {
-    const email = `${randomUUID()}@example.org`;
-    const id = await transaction(db, (tx) =>
-      createMember(tx, { email, passwordHash: "", locale: "en" }, clock.now()),
-    );
-    const token = await openSession(db, id, clock.now());
-    return { ...client(token), id, email, token };
+    const member = await enrol(server.services);
+    return { ...client(member.token), ...member };
   }
 
   async function visitor(name = "Test Member"): Promise<TestMember> {
@@ -65,15 +56,13 @@ export async function startTestServer(log: Log = createLog("error")): Promise<Te
     visitor,
     async citizen(name) {
       const member = await visitor(name);
-      await db
-        .insert(entitlements)
-        .values({
-          memberId: member.id,
-          store: "test",
-          storeTransactionId: randomUUID(),
-          product: "lifetime",
-          active: true,
-        });
+      await db.insert(entitlements).values({
+        memberId: member.id,
+        store: "test",
+        storeTransactionId: randomUUID(),
+        product: "lifetime",
+        active: true,
+      });
       return member;
     },
     async suspend({ id }) {

@@ -2,6 +2,8 @@ import type { Page } from "@isego/contract";
 import { startTestServer } from "@isego/dev/testing/test-server";
 import { afterAll } from "vitest";
 
+export { times } from "@isego/dev/testing/times";
+
 /** A server and a database for the tests of one file. */
 export async function serverForFile(...options: Parameters<typeof startTestServer>) {
   const server = await startTestServer(...options);
@@ -22,7 +24,3 @@ export async function readAll<Item>(list: (cursor?: string) => Promise<Page<Item
 }
 
 export const idsOf = (items: { id: string }[]) => items.map((item) => item.id);
-
-/** Runs `make` that many times at once. */
-export const times = <Result>(count: number, make: (index: number) => Promise<Result>) =>
-  Promise.all(Array.from({ length: count }, (_, index) => make(index)));
