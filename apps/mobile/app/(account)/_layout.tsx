@@ -1,7 +1,8 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { stackOptions } from "../../components/layout/stack-options";
 
 /** These screens are open to a member who hasn't sworn yet, too. */
 export default function AccountLayout(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={stackOptions} />;
 }

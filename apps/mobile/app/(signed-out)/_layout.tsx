@@ -1,8 +1,9 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { stackOptions } from "../../components/layout/stack-options";
 
 export const unstable_settings = { anchor: "welcome" };
 
 export default function SignedOutLayout(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false, animation: "slide_from_bottom" }} />;
+  return <Stack screenOptions={{ ...stackOptions, animation: "slide_from_bottom" }} />;
 }

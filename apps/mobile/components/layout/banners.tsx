@@ -1,5 +1,4 @@
 import type { Deletion } from "@isego/contract";
-import { useIsFocused } from "expo-router";
 import { useContext, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -41,8 +40,6 @@ export function Banners(): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   const deletion = useContext(MeContext)?.deletion;
-  // Screens stay mounted under the one in front, and each would announce its own banner.
-  if (!useIsFocused()) return null;
 
   return (
     <>

@@ -10,6 +10,7 @@ import { useRuntime } from "../../providers/runtime-provider";
 import { SheetHost } from "../overlay/sheet-host";
 import { PendingBody } from "./not-loaded";
 import { Screen } from "./screen";
+import { stackOptions } from "./stack-options";
 
 function AccountChores(): null {
   useLocaleOnServer();
@@ -40,7 +41,7 @@ export function Gates(): ReactNode {
   return (
     <MeContext value={me}>
       <SheetHost>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={stackOptions}>
           <Stack.Protected guard={sworn}>
             <Stack.Screen name="(member)" />
           </Stack.Protected>

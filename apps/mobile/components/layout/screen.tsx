@@ -1,3 +1,5 @@
+import { clsx } from "clsx";
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -40,35 +42,38 @@ export function Screen({
   children,
 }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   return (
-    <KeyboardAvoidingView
-      enabled={aboveKeyboard}
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={{ flex: 1, paddingTop: top }}
-    >
-      <View className="min-h-16 w-full max-w-column flex-row items-center gap-2 self-center px-4 py-2">
-        <View className="min-w-11 grow basis-0 items-start">{start}</View>
-        {title !== undefined && (
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-            className="shrink text-center"
-          >
-            {title}
-          </Text>
-        )}
-        <View className="min-w-11 grow basis-0 items-end">{end}</View>
-      </View>
-      <Banners />
-      <View className="w-full max-w-column flex-1 self-center">{children}</View>
-      {Boolean(footer) && (
-        <View className="bg-card" style={{ paddingBottom: bottom }}>
-          <View className="w-full max-w-column gap-2 self-center px-4 py-3">{footer}</View>
+    <View className={clsx("flex-1", !isFocused && "web:invisible")}>
+      <KeyboardAvoidingView
+        enabled={aboveKeyboard}
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={{ flex: 1, paddingTop: top }}
+      >
+        <View className="min-h-16 w-full max-w-column flex-row items-center gap-2 self-center px-4 py-2">
+          <View className="min-w-11 grow basis-0 items-start">{start}</View>
+          {title !== undefined && (
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+              className="shrink text-center"
+            >
+              {title}
+            </Text>
+          )}
+          <View className="min-w-11 grow basis-0 items-end">{end}</View>
         </View>
-      )}
-    </KeyboardAvoidingView>
+        {isFocused && <Banners />}
+        <View className="w-full max-w-column flex-1 self-center">{children}</View>
+        {Boolean(footer) && (
+          <View className="bg-card" style={{ paddingBottom: bottom }}>
+            <View className="w-full max-w-column gap-2 self-center px-4 py-3">{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
   );
 }

@@ -4,6 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
+import { clsx } from "clsx";
 import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, Platform, View } from "react-native";
@@ -78,8 +79,12 @@ function OpenSheet({
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
+          aria-hidden={closing}
           onAccessibilityEscape={closeSheet}
-          className="w-full max-w-column gap-3 self-center px-5"
+          className={clsx(
+            "w-full max-w-column gap-3 self-center px-5",
+            closing && "pointer-events-none",
+          )}
           style={{ paddingBottom: bottom + BOTTOM_GAP }}
         >
           {children}

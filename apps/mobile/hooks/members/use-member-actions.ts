@@ -25,7 +25,8 @@ export const useSetFollowing = choiceHook<Profile, boolean>({
 export type SilenceAction = "mute" | "unmute" | "block" | "unblock";
 
 export function useSilence(): (action: SilenceAction, member: Author) => Promise<void> {
-  const { api, queryClient } = useRuntime();
+  const runtime = useRuntime();
+  const { api, queryClient } = runtime;
   const me = useMe();
   return async (action, { id, displayName }) => {
     await api[action]({ id });
@@ -33,6 +34,7 @@ export function useSilence(): (action: SilenceAction, member: Author) => Promise
     entities.profile.store(queryClient, [await api.getProfile({ id })]);
     refresh(queryClient, entities.profile.key(me.id));
     refreshContent(queryClient);
+    reshapeFeed(runtime);
     showToast(t(`silence.done.${action}`, { name: displayName }));
   };
 }
