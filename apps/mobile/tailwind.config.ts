@@ -6,6 +6,8 @@ import plugin from "tailwindcss/plugin";
 export default {
   content: ["./{app,components,providers}/**/*.{ts,tsx}"],
   darkMode: "class",
+  // React Native brings its own defaults, and these would recolour placeholders.
+  corePlugins: { preflight: false },
   presets: [nativewind],
   theme: {
     // The theme provider sets these variables for light or dark.

@@ -52,15 +52,13 @@ export async function buildWorstTown(server: TestServer) {
   const mine = await me.createPost({ text: "Kurz." });
 
   const { db } = server.services;
-  await db
-    .update(posts)
-    .set({
-      agreeCount: 48_210,
-      disagreeCount: 9_950,
-      insightfulCount: 12_345,
-      thanksCount: 88_000,
-      commentCount: 10_000,
-    });
+  await db.update(posts).set({
+    agreeCount: 48_210,
+    disagreeCount: 9_950,
+    insightfulCount: 12_345,
+    thanksCount: 88_000,
+    commentCount: 10_000,
+  });
   await db.update(members).set({ followerCount: 50_000, postCount: 23_456 });
   await db.update(spaces).set({ memberCount: 76_543 });
 

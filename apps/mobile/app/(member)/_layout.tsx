@@ -1,6 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
-import { stackOptions } from "../../components/layout/stack-options";
+import { stackOptions } from "../../components/layout/covering";
 
 // A screen that a link opens gets the tabs beneath it, so there is always a way back.
 export const unstable_settings = { anchor: "(tabs)" };

@@ -1,6 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
-import { stackOptions } from "../../components/layout/stack-options";
+import { stackOptions } from "../../components/layout/covering";
 
 export const unstable_settings = { anchor: "welcome" };
 

@@ -8,9 +8,9 @@ import { usePushDelivery } from "../../hooks/notifications/use-push";
 import { useHeldLink } from "../../hooks/use-held-link";
 import { useRuntime } from "../../providers/runtime-provider";
 import { SheetHost } from "../overlay/sheet-host";
+import { stackOptions } from "./covering";
 import { PendingBody } from "./not-loaded";
 import { Screen } from "./screen";
-import { stackOptions } from "./stack-options";
 
 function AccountChores(): null {
   useLocaleOnServer();

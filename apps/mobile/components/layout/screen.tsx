@@ -1,4 +1,3 @@
-import { clsx } from "clsx";
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +8,7 @@ import { goBack } from "../../lib/paths";
 import { IconButton } from "../ui/icon-button";
 import { Text } from "../ui/text";
 import { Banners } from "./banners";
+import { Coverable } from "./covering";
 
 interface Props {
   title?: string;
@@ -44,7 +44,7 @@ export function Screen({
   const { top, bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <View className={clsx("flex-1", !isFocused && "web:invisible")}>
+    <Coverable className="flex-1">
       <KeyboardAvoidingView
         enabled={aboveKeyboard}
         behavior="padding"
@@ -52,7 +52,7 @@ export function Screen({
         style={{ flex: 1, paddingTop: top }}
       >
         <View className="min-h-16 w-full max-w-column flex-row items-center gap-2 self-center px-4 py-2">
-          <View className="min-w-11 grow basis-0 items-start">{start}</View>
+          <View className="min-w-11 grow items-start">{start}</View>
           {title !== undefined && (
             <Text
               role="heading"
@@ -64,7 +64,7 @@ export function Screen({
               {title}
             </Text>
           )}
-          <View className="min-w-11 grow basis-0 items-end">{end}</View>
+          <View className="min-w-11 grow items-end">{end}</View>
         </View>
         {isFocused && <Banners />}
         <View className="w-full max-w-column flex-1 self-center">{children}</View>
@@ -74,6 +74,6 @@ export function Screen({
           </View>
         )}
       </KeyboardAvoidingView>
-    </View>
+    </Coverable>
   );
 }

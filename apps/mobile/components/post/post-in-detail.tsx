@@ -33,7 +33,7 @@ export function PostInDetail({ post }: { post: Post }): ReactNode {
         </Press>
       )}
       {post.state !== "hidden" && (
-        <View className="flex-row flex-wrap gap-1.5">
+        <View className="flex-row flex-wrap gap-1">
           <Reactions post={post} named />
         </View>
       )}

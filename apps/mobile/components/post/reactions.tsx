@@ -36,7 +36,7 @@ export function Reactions({ post, named }: { post: Post; named?: boolean }): Rea
         accessibilityState={{ selected: chosen }}
         onPress={() => toggle(post, kind)}
         className={clsx(
-          "min-h-11 items-center justify-center px-1.5",
+          "min-h-11 items-center justify-center px-1",
           named ? "min-w-[22%] grow rounded-field py-1.5" : "min-w-[19%] rounded-full",
           chosen ? "bg-wash" : idleFill,
         )}

@@ -1,5 +1,5 @@
 import { textRules, type Post } from "@isego/contract";
-import { useRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
@@ -28,7 +28,7 @@ export type Composition = z.infer<typeof schema>;
 interface Props {
   /** The post to edit. Without one, a new post is written. */
   editing?: Post;
-  /** The Space to start in, unless a draft is waiting. */
+  /** The Space that the member came from. A waiting draft moves into it. */
   space?: Post["space"];
   busy: boolean;
   /** Rejects if it wasn't sent, and the draft then stays. */
@@ -50,6 +50,10 @@ export function Composer({ editing, space = null, busy, onSend, onSent }: Props)
     isWorthKeeping: ({ writing }) => writing.text.trim() !== original.text,
   });
   const { control, setValue } = draft.form;
+  const [startSpace] = useState(space);
+  useEffect(() => {
+    if (startSpace) setValue("space", startSpace);
+  }, [startSpace, setValue]);
   const [current, chosenSpace] = useWatch({ control, name: ["writing", "space"] });
   const writing = useWriting(current, (next) => setValue("writing", next), textRules.post, input);
 
