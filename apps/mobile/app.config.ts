@@ -1,5 +1,6 @@
 // Expo compiles only this file. This lets it import TypeScript.
 import "tsx/cjs";
+import { locales } from "@isego/contract";
 import { palette } from "@isego/contract/palette";
 import type { ExpoConfig } from "expo/config";
 import { version } from "./package.json";
@@ -45,7 +46,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ["expo-router", { sitemap: false }],
-    ["expo-localization", { supportedLocales: ["en", "fr", "es", "de"] }],
+    // None of these runs right to left, so a phone set to Arabic must not mirror them.
+    ["expo-localization", { supportedLocales: [...locales], supportsRTL: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: palette.dark.accent }],
     [
