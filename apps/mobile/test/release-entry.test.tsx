@@ -1,0 +1,26 @@
+import { expect, it, jest } from "@jest/globals";
+import { screen } from "@testing-library/react-native";
+import { AppRegistry } from "react-native";
+import { expectShown, start, tap } from "./app";
+
+function loadEntry(apiUrl: string) {
+  process.env.EXPO_PUBLIC_API_URL = apiUrl;
+  jest.requireActual("../index");
+}
+
+it.each(["http://isego.example.org", ""])("refuses to start with the API at %j", (apiUrl) => {
+  expect(() => loadEntry(apiUrl)).toThrow("https address");
+});
+
+it("starts at Welcome, and signs in at the server that it was built for", async () => {
+  const register = jest.spyOn(AppRegistry, "registerComponent");
+  loadEntry("https://town.example.org/");
+  const App = register.mock.calls[0][1]();
+
+  await start(<App />);
+  expectShown("Every opinion is welcome. Only conduct is judged.");
+  await tap("Sign in");
+  expect(screen.getByLabelText("Sign in").props.source).toEqual({
+    uri: "https://town.example.org/account/sign-in?locale=en",
+  });
+});

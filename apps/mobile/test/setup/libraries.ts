@@ -1,0 +1,58 @@
+// Doubles for the libraries that need a phone. The app's own code all runs as it ships.
+import { jest } from "@jest/globals";
+import { Linking } from "react-native";
+import { phone as mockPhone } from "../phone";
+
+const mockFrom = (path: string) => jest.requireActual<Record<string, unknown>>(path);
+
+jest.mock("@gorhom/bottom-sheet", () => mockFrom("./bottom-sheet"));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  mockFrom("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  mockFrom("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("expo-crypto", () => mockFrom("node:crypto"));
+jest.mock("expo-notifications", () => mockFrom("./notifications"));
+jest.mock("react-native-keyboard-controller", () =>
+  mockFrom("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => mockFrom("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
+
+jest.mock("expo-linking", () => ({
+  ...mockFrom("expo-linking"),
+  createURL: (path: string) => `isego://${path}`,
+  getLinkingURL: () => mockPhone.link,
+  useLinkingURL: () => mockPhone.link,
+}));
+// On Android the router asks React Native instead.
+jest.mocked(Linking.getInitialURL).mockImplementation(async () => mockPhone.link);
+
+jest.mock("expo-secure-store", () => ({
+  getItemAsync: async (key: string) => mockPhone.keychain.get(key) ?? null,
+  setItemAsync: async (key: string, secret: string) => mockPhone.keychain.set(key, secret),
+  deleteItemAsync: async (key: string) => mockPhone.keychain.delete(key),
+}));
+
+// FlashList draws only the rows that it measures as in view.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const sized = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...mockFrom("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(150),
+  };
+});
+
+jest.mock("../../modules/store-billing", () => ({
+  storeBillingModule: {
+    addListener: () => ({ remove: () => undefined }),
+    getPrice: async (product: string) => (product === "yearly" ? "€24.99" : "€99.99"),
+    getUnfinished: async () => [],
+  },
+}));
