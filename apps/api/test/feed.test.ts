@@ -3,11 +3,11 @@ import { eq } from "drizzle-orm";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { idsOf, readAll, serverForFile, times } from "./support";
+import { textsOf } from "./thread-support";
 
 const server = await serverForFile();
 const { db, clock } = server.services;
 const citizens = (count: number) => times(count, () => server.citizen());
-const textsOn = (page: { items: { text: string | null }[] }) => page.items.map(({ text }) => text);
 
 /** More posts than a day's limit allows, all with one timestamp. */
 async function backlog(authorId: string, count: number, minutesAgo: number) {
@@ -26,15 +26,20 @@ describe("the Feed", () => {
     await ines.createPost({ text: "stranger" });
     await ines.createPost({ text: "in the Space", spaceId });
     await teo.createPost({ text: "both", spaceId });
-    expect(textsOn(await mara.listFeed())).toEqual(["own"]);
+    expect(textsOf((await mara.listFeed()).items)).toEqual(["own"]);
 
     await mara.follow({ id: teo.id });
     await mara.joinSpace({ id: spaceId });
-    expect(textsOn(await mara.listFeed())).toEqual(["both", "in the Space", "followed", "own"]);
+    expect(textsOf((await mara.listFeed()).items)).toEqual([
+      "both",
+      "in the Space",
+      "followed",
+      "own",
+    ]);
     await mara.unfollow({ id: teo.id });
-    expect(textsOn(await mara.listFeed())).toEqual(["both", "in the Space", "own"]);
+    expect(textsOf((await mara.listFeed()).items)).toEqual(["both", "in the Space", "own"]);
     await mara.leaveSpace({ id: spaceId });
-    expect(textsOn(await mara.listFeed())).toEqual(["own"]);
+    expect(textsOf((await mara.listFeed()).items)).toEqual(["own"]);
   });
 
   it("gives each of 45 posts with one timestamp once, while more arrive", async () => {
@@ -122,9 +127,9 @@ describe.each(["mute", "block"] as const)("after a %s", (silence) => {
     await mara.createPost({ text: "Hers" });
     await mara.savePost(await teo.createPost({ text: "His" }));
     await mara[silence]({ id: teo.id });
-    expect(textsOn(await mara.listMemberPosts({ id: teo.id }))).toEqual(["His"]);
-    expect(textsOn(await mara.listSavedPosts())).toEqual(["His"]);
-    expect(textsOn(await teo.listMemberPosts({ id: mara.id }))).toEqual(["Hers"]);
+    expect(textsOf((await mara.listMemberPosts({ id: teo.id })).items)).toEqual(["His"]);
+    expect(textsOf((await mara.listSavedPosts()).items)).toEqual(["His"]);
+    expect(textsOf((await teo.listMemberPosts({ id: mara.id })).items)).toEqual(["Hers"]);
   });
 });
 
