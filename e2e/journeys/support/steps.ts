@@ -2,9 +2,9 @@ import type { TestMember, TestServer } from "@isego/dev/testing/test-server";
 import { expect } from "@playwright/test";
 import type { Phone } from "./phone";
 
-export const password = "a long enough secret";
+const password = "a long enough secret";
 
-export function mailedCode(server: TestServer, email: string) {
+function mailedCode(server: TestServer, email: string) {
   return server.services.mailer.read(email)[0].text.match(/\d{6}/)?.[0] ?? "";
 }
 
