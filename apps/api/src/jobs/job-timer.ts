@@ -8,20 +8,21 @@ export interface JobTimer {
   start(tickMs?: number): void;
   /** Resolves once everything that is due now has run. */
   runDue(): Promise<void>;
-  /** Resolves once the jobs that are under way have finished. */
+  /** Resolves once each job has finished the step that it is at. */
   stop(): Promise<void>;
 }
 
 /** Each job keeps its own pace, so a stalled store delays no verdict. */
 export function createJobTimer(services: Services): JobTimer {
   const underWay = new Map<Job, Promise<void>>();
+  const stopping = new AbortController();
   let interval: NodeJS.Timeout | undefined;
 
   function run(job: Job): Promise<void> {
     const running =
       underWay.get(job) ??
       job
-        .runDue(services)
+        .runDue(services, stopping.signal)
         .catch((error: unknown) => services.log.error("job failed", error, { job: job.name }))
         .finally(() => underWay.delete(job));
     underWay.set(job, running);
@@ -41,6 +42,7 @@ export function createJobTimer(services: Services): JobTimer {
     },
     async stop() {
       clearInterval(interval);
+      stopping.abort();
       await Promise.all(underWay.values());
     },
   };

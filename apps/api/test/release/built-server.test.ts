@@ -4,11 +4,11 @@ import { request } from "node:http";
 import { createConnection } from "node:net";
 import { join } from "node:path";
 import { hostedPages } from "@isego/contract";
-import { connect, quotaUses } from "@isego/database";
+import { connect, quotaUses, transaction } from "@isego/database";
 import { createThrowawayDatabase } from "@isego/dev/database";
 import { httpClient } from "@isego/dev/testing/http-client";
 import { eq } from "drizzle-orm";
-import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
 import { charterFolder } from "../charter-folder";
 import { codeIn, newEmail, password } from "../sign-in-support";
 import { installRelease } from "./install-release";
@@ -126,13 +126,41 @@ it("drops an unused connection at SIGTERM, answers the request under way, and ex
   expect(log.at(-1).message).toBe("stopped");
 });
 
-it("lets the keeper run what is due while no server does", async () => {
-  for (const { child } of servers) child.kill("SIGTERM");
-  await Promise.all(servers.map(({ exitCode }) => exitCode));
-  const db = connect(database.url);
-  onTestFinished(() => db.$client.end());
-  await db.insert(quotaUses).values({ subject: "spent", quota: "posts", expiresAt: new Date(0) });
+describe("with no other server running", () => {
+  const db = connect(database.url, { patient: true });
+  const isSpent = eq(quotaUses.subject, "spent");
+  afterAll(() => db.$client.end());
 
-  expect((await release.keeper(settings, "run-jobs")).stdout).toContain("has run");
-  expect(await db.$count(quotaUses, eq(quotaUses.subject, "spent"))).toBe(0);
+  beforeEach(async () => {
+    for (const { child } of servers) child.kill("SIGTERM");
+    await Promise.all(servers.map(({ exitCode }) => exitCode));
+    await db.insert(quotaUses).values({ subject: "spent", quota: "posts", expiresAt: new Date(0) });
+  });
+
+  it("finishes the job under way at SIGTERM, then exits", async () => {
+    const countWaiting = async () =>
+      (
+        await db.execute(
+          "select from pg_locks join pg_stat_activity using (pid) where not granted and datname = current_database()",
+        )
+      ).rowCount;
+
+    // The job waits for this lock, so it is still under way when the signal comes.
+    const { exitCode } = await transaction(db, async (tx) => {
+      await tx.select().from(quotaUses).where(isSpent).for("update");
+      const server = await release.startServer(settings);
+      await expect.poll(countWaiting, { timeout: 30_000 }).toBe(1);
+      server.child.kill("SIGTERM");
+      await expect.poll(() => server.log.at(-1).message, { timeout: 15_000 }).toBe("stopping");
+      return server;
+    });
+
+    expect(await exitCode).toBe(0);
+    expect(await db.$count(quotaUses, isSpent)).toBe(0);
+  });
+
+  it("lets the keeper run what is due", async () => {
+    expect((await release.keeper(settings, "run-jobs")).stdout).toContain("has run");
+    expect(await db.$count(quotaUses, isSpent)).toBe(0);
+  });
 });

@@ -1,6 +1,5 @@
 export { canonicalAddress } from "./addresses";
 export { codeRules } from "./challenges";
-export { clearExpiredSignIns } from "./clear-expired-sign-ins";
 export { countSignInCall } from "./count-sign-in-call";
 export { createMember } from "./create-member";
 export { forgetAddress } from "./forget-address";

@@ -1,15 +1,14 @@
 import { entitlements, transaction, type Database } from "@isego/database";
 import { addMinutes } from "date-fns/addMinutes";
-import { and, eq, inArray, lte, not, sql } from "drizzle-orm";
+import { and, eq, inArray, lte } from "drizzle-orm";
 import type { Job, Services } from "../core";
+import { findOverdue } from "../core/deadline-job";
 import { dueRowsJob } from "../core/job";
-import { isAnyOf } from "../core/sql";
 import { countsFor, lockOwner, recordPurchase } from "./record-purchase";
 import { nextCheckAt } from "./schedule";
 
 /** Also how soon a check that failed is tried again. */
 const LEASE_MINUTES = 5;
-const BATCH_SIZE = 100;
 
 type EntitlementRow = typeof entitlements.$inferSelect;
 
@@ -54,14 +53,6 @@ async function recheck({ db, clock, stores }: Services, id: string): Promise<voi
 /** Learns of renewals and refunds without the app being opened. */
 export const recheckEntitlements: Job = dueRowsJob({
   name: "recheck entitlements",
-  findDue: ({ db, clock }, tried) =>
-    db
-      .select({ id: entitlements.id })
-      .from(entitlements)
-      .where(
-        and(lte(entitlements.dueAt, clock.now()), not(isAnyOf(entitlements.id, sql.param(tried)))),
-      )
-      .orderBy(entitlements.dueAt)
-      .limit(BATCH_SIZE),
+  findDue: findOverdue({ table: entitlements, deadline: entitlements.dueAt }),
   advance: recheck,
 });

@@ -15,8 +15,8 @@ interface Stage<Push> {
 function batchJob<Push>({ name, claim, ask, inOutage }: Stage<Push>): Job {
   return {
     name,
-    async runDue(services) {
-      for (let reachable = true; reachable;) {
+    async runDue(services, stopping) {
+      for (let reachable = true; reachable && !stopping?.aborted;) {
         const batch = await claim(services);
         if (batch.length === 0) return;
         const outcomes = await ask(services.pushSender, batch).catch((error: unknown) => {

@@ -1,2 +1,1 @@
-export { clearSpentQuotas } from "./clear-spent-quotas";
 export { refundQuota, requireQuotaLeft, spendQuota } from "./spend-quota";
