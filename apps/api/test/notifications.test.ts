@@ -1,7 +1,9 @@
 import { mentionToken } from "@isego/contract";
+import { accounts, transaction } from "@isego/database";
 import type { TestMember } from "@isego/dev/testing/test-server";
+import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
-import { readAll, serverForFile, times } from "./support";
+import { readAll, serverForFile, times, untilLockIsAwaited } from "./support";
 import { startThread, textsOf } from "./thread-support";
 
 const server = await serverForFile();
@@ -136,4 +138,17 @@ describe("reading", () => {
     expect(await badgeOf(mara)).toBe(3);
     expect(textsOf((await mara.listNotifications({ limit: 2 })).items)).toEqual(["Ana's", "Ana's"]);
   });
+});
+
+it("lets a comment through while a member whom it mentions is being deleted", async () => {
+  const { teo, ana, say } = await startThread(server);
+  const { db } = server.services;
+
+  const { saying } = await transaction(db, async (tx) => {
+    await tx.delete(accounts).where(eq(accounts.email, ana.email));
+    const saying = say(teo, `Farewell, ${mentionToken(ana.id)}`);
+    await untilLockIsAwaited(db);
+    return { saying };
+  });
+  expect(await saying).toMatchObject({ mentions: [{ id: ana.id, displayName: null }] });
 });

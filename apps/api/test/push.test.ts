@@ -44,6 +44,8 @@ describe("sending", () => {
         title: "Isego",
         body: "You have a new reply.",
         data: { notificationId: id },
+        collapseId: id,
+        tag: id,
         channelId: pushChannelId,
         priority: "high",
         sound: "default",

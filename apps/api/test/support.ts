@@ -1,6 +1,7 @@
 import type { Page } from "@isego/contract";
+import type { Database } from "@isego/database";
 import { startTestServer } from "@isego/dev/testing/test-server";
-import { afterAll } from "vitest";
+import { afterAll, expect } from "vitest";
 
 export { times } from "@isego/dev/testing/times";
 
@@ -24,3 +25,10 @@ export async function readAll<Item>(list: (cursor?: string) => Promise<Page<Item
 }
 
 export const idsOf = (items: { id: string }[]) => items.map((item) => item.id);
+
+/** Resolves once some query of this database waits for another's lock. */
+export async function untilLockIsAwaited(db: Database) {
+  const waiting = `select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  await expect.poll(async () => (await db.execute(waiting)).rowCount, { timeout: 30_000 }).toBe(1);
+}

@@ -11,6 +11,7 @@ import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
 import { charterFolder } from "../charter-folder";
 import { codeIn, newEmail, password } from "../sign-in-support";
+import { untilLockIsAwaited } from "../support";
 import { installRelease } from "./install-release";
 import { certificate, startMailServer, unknownMailbox } from "./mail-server";
 
@@ -138,18 +139,11 @@ describe("with no other server running", () => {
   });
 
   it("finishes the job under way at SIGTERM, then exits", async () => {
-    const countWaiting = async () =>
-      (
-        await db.execute(
-          "select from pg_locks join pg_stat_activity using (pid) where not granted and datname = current_database()",
-        )
-      ).rowCount;
-
     // The job waits for this lock, so it is still under way when the signal comes.
     const { exitCode } = await transaction(db, async (tx) => {
       await tx.select().from(quotaUses).where(isSpent).for("update");
       const server = await release.startServer(settings);
-      await expect.poll(countWaiting, { timeout: 30_000 }).toBe(1);
+      await untilLockIsAwaited(db);
       server.child.kill("SIGTERM");
       await expect.poll(() => server.log.at(-1).message, { timeout: 15_000 }).toBe("stopping");
       return server;

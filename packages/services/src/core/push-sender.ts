@@ -4,6 +4,9 @@ export interface PushMessage {
   title: string;
   body: string;
   data: { notificationId: string };
+  /** A crash can send a push twice. With these, iOS and Android show it once. */
+  collapseId: string;
+  tag: string;
   channelId: string;
   priority: "high";
   sound: "default";

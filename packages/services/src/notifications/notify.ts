@@ -32,6 +32,8 @@ const insertWithPushes = preparedSql(sql`
     where members.id is distinct from ${value("actorId")}
       and not ${isSilenced(value("actorId"), members.id)}
       and not ${hasMutedConversation(members.id, value("postId"))}
+    -- Passes over a member whose deletion is under way, where the foreign key would fail.
+    for key share of members
     on conflict do nothing
     returning id, recipient_id
   )

@@ -48,6 +48,8 @@ export function writeMessage({ token, locale, kind, notificationId }: ClaimedPus
     title: "Isego",
     body: lines[locale][kind],
     data: { notificationId },
+    collapseId: notificationId,
+    tag: notificationId,
     channelId: pushChannelId,
     // At any lower priority, a sleeping Android phone may get it late.
     priority: "high",

@@ -1,4 +1,11 @@
-import type { Article, CaseState, Page, PageQuery, Report } from "@isego/contract";
+import {
+  Refusal,
+  type Article,
+  type CaseState,
+  type Page,
+  type PageQuery,
+  type Report,
+} from "@isego/contract";
 import { cases, onlyRow, prepared, reports, type Statement } from "@isego/database";
 import { and, eq, getTableColumns, type SQL } from "drizzle-orm";
 import { presentProgress, progressColumns, type ProgressRow } from "../cases/case-row";
@@ -66,5 +73,7 @@ export async function listMyReports(call: Call, query: PageQuery): Promise<Page<
 
 export async function getMyReport(call: Call, id: string): Promise<Report> {
   const rows = await findOne(call.db, { ...seenBy(call), id, rowLimit: 1 });
-  return onlyRow(await present(call, rows));
+  const [report] = await present(call, rows);
+  if (!report) throw new Refusal("not_found");
+  return report;
 }
