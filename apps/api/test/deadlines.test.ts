@@ -47,6 +47,14 @@ describe("the first deadline", () => {
     expect(await author.getCase({ id })).toMatchObject({ totals: { hide: 5 } });
   });
 
+  it("moves by exactly 24 hours, though the job runs a little late", async () => {
+    const { id, author } = await court.trial();
+    const deadline = async () => Date.parse((await author.getCase({ id })).deadline);
+    const first = await deadline();
+    await server.advance({ hours: 50 });
+    expect(await deadline()).toBe(first + 24 * 3_600_000);
+  });
+
   it("leads to a void case if nobody ever votes", async () => {
     const { id, author, post } = await court.tried([]);
     expect(await author.getCase({ id })).toMatchObject({ state: "deliberating" });

@@ -176,7 +176,7 @@ describe("opening a case", () => {
     ]);
   });
 
-  it("lets no edit hide an insult or reset the count", async () => {
+  it("lets no edit or deletion hide an insult or reset the count", async () => {
     const [juror] = await court.citizens(5);
     const { author, post } = await court.publish();
     for (const text of ["Second thoughts.", "Peace to all."]) {
@@ -191,6 +191,9 @@ describe("opening a case", () => {
     await expect(author.editPost({ id: post.id, text: "Sorry." })).rejects.toMatchObject({
       code: "under_review",
     });
+
+    await author.deletePost(post);
+    expect((await juror.listJuryCases()).items[0].versions).toContain(insult);
   });
 
   it("never tries decided text again, but tries an edit made after the verdict", async () => {

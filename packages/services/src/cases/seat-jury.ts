@@ -6,7 +6,7 @@ import { param } from "../core/sql";
 import { notify } from "../notifications/notify";
 import { sitsOn, type CaseRow } from "./case-row";
 import { drawLots, isActiveCitizen } from "./draw-lots";
-import { endOf } from "./timetable";
+import { endOf, extendDeadline } from "./timetable";
 
 async function summon(
   tx: Transaction,
@@ -47,8 +47,7 @@ const findAbsentees = prepared((db) =>
 
 /** Replaces the jurors who haven't voted. One for whom there is no substitute keeps the seat. */
 export async function replaceAbsentees(tx: Transaction, row: CaseRow, now: Date): Promise<void> {
-  // From now, not from the old deadline, so that a late job takes no time from a substitute.
-  const deadline = endOf.extension(now);
+  const deadline = extendDeadline(row.deadline ?? now, now);
   await tx
     .update(cases)
     .set({ extended: true, deadline, dueAt: deadline })

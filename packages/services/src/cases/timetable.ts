@@ -13,9 +13,14 @@ export const endOf = {
   redrawWait: hoursOn(juryRules.redrawHours),
   drawing: daysOn(juryRules.drawingDays),
   deliberation: hoursOn(juryRules.deliberationHours),
-  extension: hoursOn(juryRules.extensionHours),
   suspension: daysOn(juryRules.suspensionDays),
 };
 
 /** Whoever was drawn after this is still resting at the given time. */
 export const startOfRest = daysOn(-juryRules.restDays);
+
+/** If downtime has used up half of the extension, it runs from now, so substitutes can still vote. */
+export function extendDeadline(deadline: Date, now: Date): Date {
+  const hours = juryRules.extensionHours;
+  return addHours(now < addHours(deadline, hours / 2) ? deadline : now, hours);
+}
