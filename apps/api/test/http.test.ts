@@ -40,6 +40,18 @@ it.each([
   });
 });
 
+it("asks for a session before it reads a body", async () => {
+  const headers = { "Content-Type": "application/json" };
+  const response = await fetch(`${server.url}/posts`, { method: "POST", headers, body: "{" });
+  expect(response.status).toBe(401);
+});
+
+it("reads a body as JSON even if it is labelled otherwise", async () => {
+  const headers = { Authorization: `Bearer ${mara.token}` };
+  await fetch(`${server.url}/me`, { method: "PATCH", headers, body: '{"bio": "Cyclist"}' });
+  expect(await mara.getMe()).toMatchObject({ bio: "Cyclist" });
+});
+
 it("names each field at fault, and why", async () => {
   await expect(mara.updateMe({ displayName: "M", bio: "a".repeat(301) })).rejects.toMatchObject({
     message: "displayName is too short; bio is too long.",

@@ -1,3 +1,4 @@
+import { promisify } from "node:util";
 import {
   idempotencyHeader,
   maxBodyBytes,
@@ -29,6 +30,9 @@ type AnyHandler = (
   input: object,
 ) => Promise<unknown>;
 
+// Whatever its label says: a body that was passed over would be a change that is silently lost.
+const readBody = promisify(express.json({ limit: maxBodyBytes, type: () => true }));
+
 function bearerToken(request: Request): string | undefined {
   return request.get("Authorization")?.match(/^Bearer +(\S+)$/i)?.[1];
 }
@@ -39,6 +43,7 @@ function serve(services: Services, route: Route, handle: AnyHandler): RequestHan
     const viewer = token ? await findViewer(services, token) : null;
     requireAccess(route.access, viewer);
 
+    if (route.body) await readBody(request, response);
     const input = readCall(route, {
       id: request.params.id,
       query: request.query,
@@ -55,7 +60,7 @@ function serve(services: Services, route: Route, handle: AnyHandler): RequestHan
 
 /** Serves every route of the contract behind its own guard and validation. */
 export function bindRoutes(services: Services, handlers: Handlers<Routes>): Router {
-  const router = express.Router().use(express.json({ limit: maxBodyBytes }));
+  const router = express.Router();
   for (const [name, handle] of Object.entries(handlers)) {
     const route: Route = routes[name as RouteName];
     router[route.method](route.path, serve(services, route, handle as AnyHandler));

@@ -11,6 +11,7 @@ const WORD = "[\\p{L}\\p{M}\\p{N}!#$%&'*+/=?^_`{|}~-]+";
 const LABEL = "[\\p{L}\\p{M}\\p{N}-]+";
 const ADDRESS = new RegExp(`^${WORD}(\\.${WORD})*@(${LABEL}\\.)+\\p{L}${LABEL}$`, "u");
 
+const MAX_ADDRESS_LENGTH = 254;
 // Room for 200 of the longest emoji. Normalising more would be slow.
 const MAX_PASSWORD_UNITS = 4000;
 
@@ -30,8 +31,10 @@ export const emailAddress = z
   .string()
   .trim()
   .min(1, { error: "empty", abort: true })
-  .max(254, { abort: true })
+  .max(MAX_ADDRESS_LENGTH, { abort: true })
   .overwrite(tidyAddress)
+  // Again, since one typed character can stand for several.
+  .max(MAX_ADDRESS_LENGTH, { abort: true })
   .refine((address) => ADDRESS.test(address), "invalid")
   .meta({ format: "idn-email" });
 
