@@ -24,7 +24,8 @@ export async function runJobs(): Promise<string> {
   } finally {
     await services.db.$client.end();
   }
-  if (failures > 0)
+  if (failures > 0) {
     throw new OperatorError("Some work failed, as logged above. It will be tried again.");
+  }
   return "Every job that was due has run.";
 }

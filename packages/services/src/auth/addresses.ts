@@ -10,7 +10,7 @@ import {
   type Transaction,
 } from "@isego/database";
 import { eq } from "drizzle-orm";
-import { digest } from "./digest";
+import { digest } from "../core/digest";
 
 export interface Account {
   id: string;

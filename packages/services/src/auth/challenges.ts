@@ -1,7 +1,7 @@
 import { randomInt } from "node:crypto";
 import { signInCodes, type Queryable } from "@isego/database";
 import { and, eq, gt, type SQL } from "drizzle-orm";
-import { digest } from "./digest";
+import { digest } from "../core/digest";
 
 /** A mailed code that waits for its answer. */
 export type Challenge = typeof signInCodes.$inferSelect;

@@ -1,7 +1,7 @@
 import type { Services } from "../core";
+import { digest } from "../core/digest";
 import { requireQuotaLeft, spendQuota } from "../quotas";
 import { forAddress } from "./addresses";
-import { digest } from "./digest";
 
 /** Refuses a network that has made too many sign-in calls, whichever processes served them. */
 export async function countSignInCall({ db, clock }: Services, network: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { quotaUses, signInCodes, type Transaction } from "@isego/database";
 import { eq } from "drizzle-orm";
-import { digest } from "./digest";
+import { digest } from "../core/digest";
 
 /** Erases what signing in has left behind about an email address, apart from the account. */
 export async function forgetAddress(tx: Transaction, email: string): Promise<void> {

@@ -3,11 +3,11 @@ import { defaultLocale, Refusal, type CheckedInput, type Locale } from "@isego/c
 import { signInCodes } from "@isego/database";
 import { addMinutes } from "date-fns/addMinutes";
 import type { Services } from "../core";
+import { digest } from "../core/digest";
 import { refundQuota, requireQuotaLeft, spendQuota } from "../quotas";
 import { canonicalAddress, findAccount, forAddress } from "./addresses";
 import { codeRules, findChallenge, hashCode, isChallenge, newCode } from "./challenges";
 import { writeCodeMail, type CodeMailKind } from "./code-mails";
-import { digest } from "./digest";
 import { hashPassword } from "./passwords";
 
 interface CodeRequest {

@@ -3,9 +3,9 @@ import { members, prepared, sessions, type Queryable } from "@isego/database";
 import { addHours } from "date-fns/addHours";
 import { and, eq, gt, sql } from "drizzle-orm";
 import type { Call, Services, Viewer } from "../core";
+import { digest } from "../core/digest";
 import { param } from "../core/sql";
 import { isCitizen, isSworn, runningSuspension } from "../standing";
-import { digest } from "./digest";
 
 const TOKEN_BYTES = 32;
 const IDLE_HOURS = 90 * 24;

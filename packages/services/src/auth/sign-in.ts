@@ -1,8 +1,8 @@
 import { Refusal, type CheckedInput } from "@isego/contract";
 import type { Services } from "../core";
+import { digest } from "../core/digest";
 import { requireQuotaLeft, spendQuota } from "../quotas";
 import { canonicalAddress, findAccount, forAddress } from "./addresses";
-import { digest } from "./digest";
 import { matchesPassword } from "./passwords";
 import { openSession } from "./sessions";
 

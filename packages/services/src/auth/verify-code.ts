@@ -2,11 +2,11 @@ import { Refusal, type CheckedInput } from "@isego/contract";
 import { accounts, sessions, signInCodes, type Transaction } from "@isego/database";
 import { eq } from "drizzle-orm";
 import type { Services } from "../core";
+import { digest } from "../core/digest";
 import { requireQuotaLeft, spendQuota } from "../quotas";
 import { findAccount, forAddress } from "./addresses";
 import { codeRules, findChallenge, hashCode, isChallenge, type Challenge } from "./challenges";
 import { createMember } from "./create-member";
-import { digest } from "./digest";
 import { hashPassword } from "./passwords";
 import { openSession } from "./sessions";
 

@@ -1,9 +1,9 @@
 import type { JurorCase, Page, PageQuery, Verdict } from "@isego/contract";
 import { cases, jurySeats, prepared, type Statement } from "@isego/database";
-import { and, eq, isNull, type SQL } from "drizzle-orm";
+import { eq, isNull, type SQL } from "drizzle-orm";
 import type { Call } from "../core";
-import { newestFirst, toPage } from "../core/paging";
-import { param, seenBy } from "../core/sql";
+import { newestOf, readPage } from "../core/paging";
+import { param } from "../core/sql";
 import { caseColumns, presentBasics, type ReadCase } from "./case-basics";
 import { sitsOn } from "./case-row";
 import { readEvidence } from "./read-evidence";
@@ -12,21 +12,20 @@ interface JurorRow extends ReadCase {
   myVote: Verdict | null;
 }
 
-const judgedCases = (...which: SQL[]): Statement<JurorRow[]> =>
+const judgedCases = (which: SQL): Statement<JurorRow[]> =>
   prepared((db) =>
-    db
-      .select({ ...caseColumns, myVote: jurySeats.verdict })
-      .from(cases)
-      .innerJoin(jurySeats, sitsOn(cases.id))
-      .where(and(eq(jurySeats.jurorId, param.viewerId), ...which))
-      .orderBy(newestFirst.orderBy(cases.createdAt, cases.id))
-      .limit(newestFirst.limit),
+    newestOf(
+      db
+        .select({ ...caseColumns, myVote: jurySeats.verdict })
+        .from(cases)
+        .innerJoin(jurySeats, sitsOn(cases.id)),
+      cases,
+      eq(jurySeats.jurorId, param.viewerId),
+      which,
+    ),
   );
 
-const findOpenPage = judgedCases(
-  isNull(cases.closedAt),
-  newestFirst.where(cases.createdAt, cases.id),
-);
+const findOpenPage = judgedCases(isNull(cases.closedAt));
 const findOne = judgedCases(eq(cases.id, param.id));
 
 async function present(call: Call, row: JurorRow): Promise<JurorCase> {
@@ -35,12 +34,11 @@ async function present(call: Call, row: JurorRow): Promise<JurorCase> {
 }
 
 export async function listJuryCases(call: Call, query: PageQuery): Promise<Page<JurorCase>> {
-  const rows = await findOpenPage(call.db, { ...seenBy(call), ...newestFirst.values(query) });
-  const page = toPage(rows, query.limit, newestFirst.position);
+  const page = await readPage(call, findOpenPage, query);
   return { ...page, items: await Promise.all(page.items.map((row) => present(call, row))) };
 }
 
 export async function findJurorCase(call: Call, id: string): Promise<JurorCase | undefined> {
-  const [row] = await findOne(call.db, { ...seenBy(call), id, rowLimit: 1 });
+  const [row] = (await readPage(call, findOne, { id, limit: 1 })).items;
   return row && present(call, row);
 }

@@ -1,7 +1,8 @@
 import { maxCommentDepth, Refusal, type CheckedInput, type Comment } from "@isego/contract";
-import { newId, preparedSql, transaction, type Transaction } from "@isego/database";
+import { comments, newId, preparedSql, transaction, type Transaction } from "@isego/database";
 import { sql } from "drizzle-orm";
 import type { Call } from "../core";
+import { earlierIn } from "../core/idempotency";
 import { lockMembers } from "../core/lock-members";
 import { param } from "../core/sql";
 import { checkMentions } from "../items/check-mentions";
@@ -17,8 +18,7 @@ type Input = CheckedInput<"createComment">;
 
 const value = sql.placeholder;
 
-const findEarlier = preparedSql<{ id: string }>(sql`
-  select id from comments where author_id = ${param.viewerId} and idempotency_key = ${value("key")}`);
+const findEarlier = earlierIn(comments, comments.authorId);
 
 const insert = preparedSql(sql`
   insert into comments (id, author_id, post_id, parent_id, reply_to_id, path, depth, text, links,
@@ -45,15 +45,14 @@ async function lockAnswered(
 }
 
 export async function createComment(call: Call, input: Input): Promise<Comment> {
-  const { id: postId, text, idempotencyKey: key = null } = input;
+  const { id: postId, text, idempotencyKey: key } = input;
   const viewerId = call.viewer.id;
   const comment = { viewerId, postId, text, key, links: JSON.stringify(findLinks(text)) };
 
   const writtenId = await transaction(call.db, async (tx) => {
     await lockMembers(tx, viewerId);
-    // Before the checks: a repeat is answered even if the comment would be refused today.
-    const [earlier] = await findEarlier(tx, comment);
-    if (earlier) return earlier.id;
+    const earlierId = await findEarlier(tx, viewerId, key);
+    if (earlierId) return earlierId;
 
     const now = call.clock.now();
     const mentioned = await checkMentions(tx, viewerId, text);

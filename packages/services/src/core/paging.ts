@@ -1,10 +1,14 @@
 import { id, invalidInput, type Page, type PageQuery } from "@isego/contract";
-import { desc, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import type { Statement } from "@isego/database";
+import { and, desc, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import type { PgSelect } from "drizzle-orm/pg-core";
 import { z } from "zod";
+import type { Call } from "./services";
+import { seenBy } from "./sql";
 
 type Position = readonly (string | number)[];
 
-export function writeCursor(position: Position): string {
+function writeCursor(position: Position): string {
   return Buffer.from(position.join(" ")).toString("base64url");
 }
 
@@ -46,3 +50,26 @@ export const newestFirst = {
 
   position: (row: { createdAt: Date; id: string }): Position => [row.createdAt.getTime(), row.id],
 };
+
+/** Narrows a select to the page before the cursor, newest first. */
+export function newestOf<Select extends PgSelect>(
+  select: { $dynamic(): Select },
+  { createdAt, id }: Record<"createdAt" | "id", SQLWrapper>,
+  ...conditions: (SQLWrapper | undefined)[]
+): Select {
+  return select
+    .$dynamic()
+    .where(and(...conditions, newestFirst.where(createdAt, id)))
+    .orderBy(newestFirst.orderBy(createdAt, id))
+    .limit(newestFirst.limit);
+}
+
+/** Runs a `newestFirst` query for the viewer. The input's other fields fill its own placeholders. */
+export async function readPage<Row extends { createdAt: Date; id: string }>(
+  call: Call,
+  find: Statement<Row[]>,
+  input: PageQuery & { id?: string },
+): Promise<Page<Row>> {
+  const rows = await find(call.db, { ...input, ...seenBy(call), ...newestFirst.values(input) });
+  return toPage(rows, input.limit, newestFirst.position);
+}

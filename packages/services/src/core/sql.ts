@@ -2,7 +2,8 @@ import { and, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Call } from "./services";
 
-export type TableWithId = PgTable & { id: AnyPgColumn<{ data: string; notNull: true }> };
+export type IdColumn = AnyPgColumn<{ data: string; notNull: true }>;
+export type TableWithId = PgTable & { id: IdColumn };
 
 /** The placeholders that prepared queries and shared fragments have in common. */
 export const param = {

@@ -2,12 +2,12 @@ import { deletionDays, type CheckedInput, type Deletion } from "@isego/contract"
 import { deletionRequests, onlyRow } from "@isego/database";
 import { addHours } from "date-fns/addHours";
 import { sql } from "drizzle-orm";
-import type { Services } from "../core";
+import type { Call } from "../core";
 import { presentDeletion } from "./present-deletion";
 
 /** Asking again keeps the first date, and may change the choice about text. */
 export async function requestDeletion(
-  { db, clock, viewer }: Services & { viewer: { id: string } },
+  { db, clock, viewer }: Call,
   { eraseContent }: CheckedInput<"requestDeletion">,
 ): Promise<Deletion> {
   const now = clock.now();

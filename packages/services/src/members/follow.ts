@@ -44,8 +44,9 @@ export async function follow({ db, clock, viewer }: Call, { id }: { id: string }
     if (added.rowCount === 0) return;
 
     const followingCount = await moveCounters(tx, pair, 1);
-    if (followingCount > ceilings.following)
+    if (followingCount > ceilings.following) {
       throw new Refusal("rate_limited", { limit: "following" });
+    }
     await spendQuota(tx, "follows", viewer.id, now);
     await notify(tx, [id], { kind: "follow", actorId: viewer.id }, now);
   });

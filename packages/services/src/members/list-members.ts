@@ -1,12 +1,12 @@
 import type { Page, PageQuery, Profile } from "@isego/contract";
 import { follows, silences } from "@isego/database";
 import { and, eq } from "drizzle-orm";
-import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import type { Call } from "../core";
-import { param } from "../core/sql";
-import { profilesThrough, requireMember, type ProfileList } from "./profiles";
+import { param, type IdColumn } from "../core/sql";
+import { requireMember } from "./profiles";
+import { profilesThrough, type ProfileList } from "./profiles-through";
 
-function listFollows(from: AnyPgColumn, to: AnyPgColumn): ProfileList {
+function listFollows(from: IdColumn, to: IdColumn): ProfileList {
   const list = profilesThrough({
     table: follows,
     member: to,

@@ -1,9 +1,7 @@
-import { Refusal, type Page, type PageQuery, type Profile } from "@isego/contract";
+import { Refusal, type Profile } from "@isego/contract";
 import { follows, members, prepared, silences, type Queryable } from "@isego/database";
 import { and, eq, sql, type SQL } from "drizzle-orm";
-import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Call } from "../core";
-import { newestFirst, toPage } from "../core/paging";
 import { existsIn, param, seenBy } from "../core/sql";
 import { tierOf } from "../standing";
 import { isKnownMember } from "../visibility";
@@ -57,35 +55,4 @@ export async function getProfile(call: Call, { id }: { id: string }): Promise<Pr
 export async function requireMember(db: Queryable, id: string): Promise<void> {
   const [member] = await findMember(db, { id });
   if (!member) throw new Refusal("not_found");
-}
-
-interface Tie {
-  table: PgTable;
-  /** The column that names the listed member. */
-  member: AnyPgColumn;
-  since: AnyPgColumn<{ data: Date; notNull: true }>;
-  /** Picks the ties of `param.id`. */
-  where: SQL | undefined;
-}
-
-export type ProfileList = (call: Call, input: PageQuery & { id: string }) => Promise<Page<Profile>>;
-
-/** Lists the members at the far end of a tie, such as a follow, the latest tie first. */
-export function profilesThrough(tie: Tie): ProfileList {
-  const findPage = prepared((db) =>
-    db
-      .select({ profile: profileColumns, since: tie.since })
-      .from(members)
-      .innerJoin(tie.table, eq(tie.member, members.id))
-      .where(and(tie.where, newestFirst.where(tie.since, tie.member)))
-      .orderBy(newestFirst.orderBy(tie.since, tie.member))
-      .limit(newestFirst.limit),
-  );
-  return async (call, { id, ...query }) => {
-    const rows = await findPage(call.db, { ...seenBy(call), ...newestFirst.values(query), id });
-    const page = toPage(rows, query.limit, ({ since, profile }) =>
-      newestFirst.position({ createdAt: since, id: profile.id }),
-    );
-    return { ...page, items: page.items.map(({ profile }) => presentProfile(profile)) };
-  };
 }

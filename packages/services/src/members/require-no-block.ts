@@ -12,13 +12,12 @@ const findBlocked = prepared((db) =>
     .limit(1),
 );
 
-/** Refuses contact across a block. A null stands for a deleted member, who blocks nobody. */
+/** Refuses contact across a block. */
 export async function requireNoBlock(
   db: Queryable,
   viewerId: string,
-  otherIds: (string | null)[],
+  ids: string[],
 ): Promise<void> {
-  const ids = otherIds.filter((id) => id !== null && id !== viewerId);
   if (ids.length === 0) return;
   const [blocked] = await findBlocked(db, { viewerId, ids });
   if (blocked) throw new Refusal("blocked");

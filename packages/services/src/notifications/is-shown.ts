@@ -1,6 +1,7 @@
 import { mentionToken } from "@isego/contract";
 import { comments, jurySeats, mutedConversations, notifications, posts } from "@isego/database";
-import { eq, isNull, not, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { eq, not, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { sitsOn } from "../cases/case-row";
 import { existsIn } from "../core/sql";
 import { isListed, isLive, isReadable, isSilenced } from "../visibility";
 
@@ -16,9 +17,8 @@ export function hasMutedConversation(memberId: SQLWrapper, postId: SQLWrapper): 
 
 export const recipientIsJuror: SQL<boolean> = existsIn(
   jurySeats,
-  eq(jurySeats.caseId, notifications.caseId),
+  sitsOn(notifications.caseId),
   eq(jurySeats.jurorId, recipientId),
-  isNull(jurySeats.replacedAt),
 );
 
 // A post's jurors can't open its thread, so a comment there would lead nowhere.

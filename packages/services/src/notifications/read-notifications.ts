@@ -10,7 +10,7 @@ import {
 } from "@isego/database";
 import { and, eq, sql } from "drizzle-orm";
 import type { Call } from "../core";
-import { newestFirst, toPage } from "../core/paging";
+import { newestOf, readPage } from "../core/paging";
 import { param, seenBy } from "../core/sql";
 import { nameMentions } from "../items/name-mentions";
 import { authorOf } from "../standing";
@@ -46,12 +46,7 @@ const columns = {
 const isForViewer = and(eq(notifications.recipientId, param.viewerId), isShown);
 
 const findPage = prepared((db) =>
-  db
-    .select(columns)
-    .from(notifications)
-    .where(and(isForViewer, newestFirst.where(notifications.createdAt, notifications.id)))
-    .orderBy(newestFirst.orderBy(notifications.createdAt, notifications.id))
-    .limit(newestFirst.limit),
+  newestOf(db.select(columns).from(notifications), notifications, isForViewer),
 );
 
 const findOne = prepared((db) =>
@@ -78,8 +73,7 @@ async function present(
 }
 
 export async function listNotifications(call: Call, query: PageQuery): Promise<Page<Notification>> {
-  const rows = await findPage(call.db, { ...seenBy(call), ...newestFirst.values(query) });
-  const page = toPage(rows, query.limit, newestFirst.position);
+  const page = await readPage(call, findPage, query);
   return { ...page, items: await present(call.db, page.items) };
 }
 

@@ -1,25 +1,14 @@
 import { invalidInput, proposalRules, type CheckedInput, type Proposal } from "@isego/contract";
-import { onlyRow, prepared, proposals, transaction } from "@isego/database";
+import { onlyRow, proposals, transaction } from "@isego/database";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
-import { and, eq, sql } from "drizzle-orm";
 import type { Call } from "../core";
+import { earlierIn } from "../core/idempotency";
 import { lockMembers } from "../core/lock-members";
-import { param } from "../core/sql";
 import { spendQuota } from "../quotas";
 import { requireMembership } from "../spaces/get-space";
 import { getProposal } from "./get-proposals";
 
-const findEarlier = prepared((db) =>
-  db
-    .select({ id: proposals.id })
-    .from(proposals)
-    .where(
-      and(
-        eq(proposals.authorId, param.viewerId),
-        eq(proposals.idempotencyKey, sql.placeholder("key")),
-      ),
-    ),
-);
+const findEarlier = earlierIn(proposals, proposals.authorId);
 
 function requireFairDeadline(closesAt: Date, now: Date): void {
   // To the nearest minute, so that "in one hour" still holds when the call arrives.
@@ -39,8 +28,8 @@ export async function createProposal(
 
   const proposal = await transaction(db, async (tx) => {
     await lockMembers(tx, viewer.id);
-    const [earlier] = await findEarlier(tx, { viewerId: viewer.id, key: input.idempotencyKey });
-    if (earlier) return earlier;
+    const earlierId = await findEarlier(tx, viewer.id, input.idempotencyKey);
+    if (earlierId) return { id: earlierId };
 
     await requireMembership(tx, viewer.id, spaceId);
     requireFairDeadline(closesAt, now);

@@ -2,7 +2,7 @@ import { Refusal, type CheckedInput, type Page, type Proposal } from "@isego/con
 import { prepared, proposals, proposalVotes } from "@isego/database";
 import { and, eq, not, sql, type SQL } from "drizzle-orm";
 import type { Call } from "../core";
-import { newestFirst, toPage } from "../core/paging";
+import { newestOf, readPage } from "../core/paging";
 import { param, seenBy } from "../core/sql";
 import { getSpace } from "../spaces";
 import { authorOf } from "../standing";
@@ -37,18 +37,12 @@ const findProposal = prepared((db) =>
 );
 
 const findNewest = prepared((db) =>
-  db
-    .select(proposalColumns)
-    .from(proposals)
-    .where(
-      and(
-        eq(proposals.spaceId, param.id),
-        not(isSilenced(proposals.authorId)),
-        newestFirst.where(proposals.createdAt, proposals.id),
-      ),
-    )
-    .orderBy(newestFirst.orderBy(proposals.createdAt, proposals.id))
-    .limit(newestFirst.limit),
+  newestOf(
+    db.select(proposalColumns).from(proposals),
+    proposals,
+    eq(proposals.spaceId, param.id),
+    not(isSilenced(proposals.authorId)),
+  ),
 );
 
 type ProposalRow = Awaited<ReturnType<typeof findProposal>>[number];
@@ -71,10 +65,9 @@ export async function getProposal(call: Call, { id }: { id: string }): Promise<P
 
 export async function listProposals(
   call: Call,
-  { id, ...query }: CheckedInput<"listProposals">,
+  input: CheckedInput<"listProposals">,
 ): Promise<Page<Proposal>> {
-  await getSpace(call, { id });
-  const rows = await findNewest(call.db, { ...seenBy(call), ...newestFirst.values(query), id });
-  const page = toPage(rows, query.limit, newestFirst.position);
+  await getSpace(call, input);
+  const page = await readPage(call, findNewest, input);
   return { ...page, items: page.items.map(presentProposal) };
 }

@@ -5,6 +5,7 @@ import { openCase } from "../cases/open-case";
 import { endOf } from "../cases/timetable";
 import { currentCharter } from "../charter";
 import type { Call } from "../core";
+import { earlierIn } from "../core/idempotency";
 import { lockMembers } from "../core/lock-members";
 import { lockItem, type LockedItem } from "../items/lock-item";
 import { spendQuota } from "../quotas";
@@ -13,18 +14,7 @@ import { barToReporting, findTargets } from "./targets";
 
 type Input = CheckedInput<"createReport">;
 
-async function findRepeated(
-  tx: Transaction,
-  reporterId: string,
-  key?: string,
-): Promise<string | undefined> {
-  if (key === undefined) return undefined;
-  const [earlier] = await tx
-    .select({ id: reports.id })
-    .from(reports)
-    .where(and(eq(reports.reporterId, reporterId), eq(reports.idempotencyKey, key)));
-  return earlier?.id;
-}
+const findEarlier = earlierIn(reports, reports.reporterId);
 
 /** Gives the id of the charter version that words the article. */
 async function requireCitable(tx: Transaction, articleCode: string): Promise<string> {
@@ -72,8 +62,8 @@ async function fileReport(tx: Transaction, { clock, viewer }: Call, input: Input
 export async function createReport(call: Call, input: Input): Promise<Report> {
   const id = await transaction(call.db, async (tx) => {
     await lockMembers(tx, call.viewer.id);
-    const repeated = await findRepeated(tx, call.viewer.id, input.idempotencyKey);
-    return repeated ?? fileReport(tx, call, input);
+    const earlierId = await findEarlier(tx, call.viewer.id, input.idempotencyKey);
+    return earlierId ?? fileReport(tx, call, input);
   });
   return getMyReport(call, id);
 }

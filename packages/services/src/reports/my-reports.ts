@@ -7,11 +7,11 @@ import {
   type Report,
 } from "@isego/contract";
 import { cases, onlyRow, prepared, reports, type Statement } from "@isego/database";
-import { and, eq, getTableColumns, type SQL } from "drizzle-orm";
+import { eq, getTableColumns, type SQL } from "drizzle-orm";
 import { presentProgress, progressColumns, type ProgressRow } from "../cases/case-row";
 import { citedArticle } from "../cases/cited-article";
 import type { Call } from "../core";
-import { newestFirst, toPage } from "../core/paging";
+import { newestOf, readPage } from "../core/paging";
 import { param, seenBy } from "../core/sql";
 import { isLiveReport } from "../items/item-columns";
 import { itemPresenter } from "../items/item-presenter";
@@ -20,24 +20,26 @@ import { barToReporting, findTargets } from "./targets";
 type ReportRow = typeof reports.$inferSelect &
   ProgressRow & { article: Article; live: boolean; caseState: CaseState | null };
 
-const ownReports = (which: SQL): Statement<ReportRow[]> =>
+const ownReports = (which?: SQL): Statement<ReportRow[]> =>
   prepared((db) =>
-    db
-      .select({
-        ...getTableColumns(reports),
-        ...progressColumns,
-        article: citedArticle(reports),
-        live: isLiveReport,
-        caseState: cases.state,
-      })
-      .from(reports)
-      .leftJoin(cases, eq(cases.id, reports.caseId))
-      .where(and(eq(reports.reporterId, param.viewerId), which))
-      .orderBy(newestFirst.orderBy(reports.createdAt, reports.id))
-      .limit(newestFirst.limit),
+    newestOf(
+      db
+        .select({
+          ...getTableColumns(reports),
+          ...progressColumns,
+          article: citedArticle(reports),
+          live: isLiveReport,
+          caseState: cases.state,
+        })
+        .from(reports)
+        .leftJoin(cases, eq(cases.id, reports.caseId)),
+      reports,
+      eq(reports.reporterId, param.viewerId),
+      which,
+    ),
   );
 
-const findPage = ownReports(newestFirst.where(reports.createdAt, reports.id));
+const findPage = ownReports();
 const findOne = ownReports(eq(reports.id, param.id));
 
 async function present(call: Call, rows: ReportRow[]): Promise<Report[]> {
@@ -66,14 +68,13 @@ async function present(call: Call, rows: ReportRow[]): Promise<Report[]> {
 }
 
 export async function listMyReports(call: Call, query: PageQuery): Promise<Page<Report>> {
-  const rows = await findPage(call.db, { ...seenBy(call), ...newestFirst.values(query) });
-  const page = toPage(rows, query.limit, newestFirst.position);
+  const page = await readPage(call, findPage, query);
   return { ...page, items: await present(call, page.items) };
 }
 
 export async function getMyReport(call: Call, id: string): Promise<Report> {
-  const rows = await findOne(call.db, { ...seenBy(call), id, rowLimit: 1 });
-  const [report] = await present(call, rows);
+  const { items } = await readPage(call, findOne, { id, limit: 1 });
+  const [report] = await present(call, items);
   if (!report) throw new Refusal("not_found");
   return report;
 }

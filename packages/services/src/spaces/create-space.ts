@@ -1,23 +1,15 @@
-import { hash } from "node:crypto";
 import { Refusal, samenessKey, type CheckedInput, type Space } from "@isego/contract";
-import { prepared, spaces, transaction } from "@isego/database";
-import { and, eq, sql } from "drizzle-orm";
+import { spaces, transaction } from "@isego/database";
 import type { Call } from "../core";
+import { digest } from "../core/digest";
+import { earlierIn } from "../core/idempotency";
 import { lockMembers } from "../core/lock-members";
-import { param } from "../core/sql";
 import { spendQuota } from "../quotas";
 import { getSpace } from "./get-space";
 import { addMembership } from "./join-space";
 import { spaceTerms } from "./space-terms";
 
-const findEarlier = prepared((db) =>
-  db
-    .select({ id: spaces.id })
-    .from(spaces)
-    .where(
-      and(eq(spaces.creatorId, param.viewerId), eq(spaces.idempotencyKey, sql.placeholder("key"))),
-    ),
-);
+const findEarlier = earlierIn(spaces, spaces.creatorId);
 
 export async function createSpace(call: Call, input: CheckedInput<"createSpace">): Promise<Space> {
   const { db, clock, viewer } = call;
@@ -25,15 +17,15 @@ export async function createSpace(call: Call, input: CheckedInput<"createSpace">
 
   const space = await transaction(db, async (tx) => {
     await lockMembers(tx, viewer.id);
-    const [earlier] = await findEarlier(tx, { viewerId: viewer.id, key: input.idempotencyKey });
-    if (earlier) return earlier;
+    const earlierId = await findEarlier(tx, viewer.id, input.idempotencyKey);
+    if (earlierId) return { id: earlierId };
 
     await spendQuota(tx, "spaces", viewer.id, now);
     const [added] = await tx
       .insert(spaces)
       .values({
         ...input,
-        nameKey: hash("sha256", samenessKey(input.name), "base64url"),
+        nameKey: digest(samenessKey(input.name)),
         searchTerms: spaceTerms(input),
         creatorId: viewer.id,
         createdAt: now,

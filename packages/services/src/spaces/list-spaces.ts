@@ -1,42 +1,34 @@
 import type { CheckedInput, Page, PageQuery, Profile, Space } from "@isego/contract";
 import { prepared, spaceMemberships, spaces } from "@isego/database";
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Call } from "../core";
-import { newestFirst, toPage } from "../core/paging";
-import { param, seenBy } from "../core/sql";
-import { profilesThrough } from "../members/profiles";
+import { newestOf, readPage } from "../core/paging";
+import { param } from "../core/sql";
+import { profilesThrough } from "../members/profiles-through";
 import { getSpace, presentSpace, spaceColumns } from "./get-space";
 
-const findNewest = prepared((db) =>
-  db
-    .select(spaceColumns)
-    .from(spaces)
-    .where(newestFirst.where(spaces.createdAt, spaces.id))
-    .orderBy(newestFirst.orderBy(spaces.createdAt, spaces.id))
-    .limit(newestFirst.limit),
-);
+const findNewest = prepared((db) => newestOf(db.select(spaceColumns).from(spaces), spaces));
 
 export async function listSpaces(call: Call, query: PageQuery): Promise<Page<Space>> {
-  const rows = await findNewest(call.db, { ...seenBy(call), ...newestFirst.values(query) });
-  const page = toPage(rows, query.limit, newestFirst.position);
+  const page = await readPage(call, findNewest, query);
   return { ...page, items: page.items.map(presentSpace) };
 }
 
 const { memberId, spaceId, createdAt: joinedAt } = spaceMemberships;
 
 const findLastJoined = prepared((db) =>
-  db
-    .select({ space: spaceColumns, id: spaceId, createdAt: joinedAt })
-    .from(spaceMemberships)
-    .innerJoin(spaces, eq(spaces.id, spaceId))
-    .where(and(eq(memberId, param.viewerId), newestFirst.where(joinedAt, spaceId)))
-    .orderBy(newestFirst.orderBy(joinedAt, spaceId))
-    .limit(newestFirst.limit),
+  newestOf(
+    db
+      .select({ space: spaceColumns, id: spaceId, createdAt: joinedAt })
+      .from(spaceMemberships)
+      .innerJoin(spaces, eq(spaces.id, spaceId)),
+    { createdAt: joinedAt, id: spaceId },
+    eq(memberId, param.viewerId),
+  ),
 );
 
 export async function listMySpaces(call: Call, query: PageQuery): Promise<Page<Space>> {
-  const rows = await findLastJoined(call.db, { ...seenBy(call), ...newestFirst.values(query) });
-  const page = toPage(rows, query.limit, newestFirst.position);
+  const page = await readPage(call, findLastJoined, query);
   return { ...page, items: page.items.map(({ space }) => presentSpace(space)) };
 }
 
