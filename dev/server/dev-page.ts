@@ -1,5 +1,4 @@
 import { fileURLToPath } from "node:url";
-import { palette } from "@isego/contract/palette";
 import { accounts, members } from "@isego/database";
 import { desc, eq, inArray } from "drizzle-orm";
 import { Eta } from "eta";
@@ -20,11 +19,6 @@ const clockJumps = {
 
 const templates = new Eta({ views: fileURLToPath(new URL(".", import.meta.url)) });
 
-const cssVariables = (colours: Record<string, string>): string =>
-  Object.entries(colours)
-    .map(([token, colour]) => `--${token}: ${colour};`)
-    .join(" ");
-
 export async function renderDevPage(services: DevServices): Promise<string> {
   const { db, clock, mailer, pushSender, testStore } = services;
   const logins = Object.values(testLogins);
@@ -40,8 +34,6 @@ export async function renderDevPage(services: DevServices): Promise<string> {
     .limit(ROWS_SHOWN);
 
   return templates.render("dev-page", {
-    light: cssVariables(palette.light),
-    dark: cssVariables(palette.dark),
     logins: logins.filter((login) => shown.some(({ email }) => email === login.email)),
     testPassword,
     mails: mailer.read().slice(0, ROWS_SHOWN),

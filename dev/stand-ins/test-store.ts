@@ -1,6 +1,7 @@
 import { id, type Product, type PurchaseProof } from "@isego/contract";
 import { onlyRow, type Database } from "@isego/database";
 import type { Clock, ReceiptVerifier, VerifiedPurchase } from "@isego/services";
+import { addHours } from "date-fns/addHours";
 import { and, eq, gt, lte, type SQL } from "drizzle-orm";
 import {
   TEST_STORE,
@@ -10,8 +11,6 @@ import {
   type StoreOutcome,
 } from "./test-store-shapes";
 import { createStoreTables, sales, shoppers } from "./test-store-tables";
-
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 type SaleRow = typeof sales.$inferSelect;
 
@@ -27,7 +26,7 @@ export interface TestStore extends ReceiptVerifier {
   trigger(memberId: string, event: StoreEvent): Promise<void>;
 }
 
-const yearAfter = (time: Date): Date => new Date(time.getTime() + YEAR_MS);
+const yearAfter = (time: Date): Date => addHours(time, 365 * 24);
 
 function present({ id, product, state, expiresAt, willRenew, finished }: SaleRow, now: Date): Sale {
   return {

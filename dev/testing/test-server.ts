@@ -1,11 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { createLog } from "@isego/api";
-import type { ApiClient } from "@isego/contract";
+import { juryRules, type ApiClient } from "@isego/contract";
 import { entitlements, members } from "@isego/database";
 import type { Log } from "@isego/services";
+import { addHours } from "date-fns/addHours";
 import { eq } from "drizzle-orm";
 import { createThrowawayDatabase } from "../database";
 import { startDevServer, type DevServer } from "../server/start-dev-server";
+import { TEST_STORE } from "../stand-ins/test-store-shapes";
 import { checkedClient } from "./checked-client";
 import { enrol, type Enrolled } from "./enrol";
 import { httpClient } from "./http-client";
@@ -22,11 +24,11 @@ export interface TestServer extends DevServer {
   citizen(name?: string): Promise<TestMember>;
   /** Does what a `suspend7` verdict would, without the case. */
   suspend(member: TestMember): Promise<void>;
+  /** A time from now, by the server's clock. */
+  inHours(hours: number): Date;
   /** Moves the clock, then runs the jobs that are due. */
   advance(time: { days?: number; hours?: number; minutes?: number }): Promise<void>;
 }
-
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** The dev server on a free port and a database of its own, which `stop` drops. */
 export async function startTestServer(log: Log = createLog("error")): Promise<TestServer> {
@@ -34,6 +36,7 @@ export async function startTestServer(log: Log = createLog("error")): Promise<Te
   const server = await startDevServer({ databaseUrl: database.url, log, port: 0 });
   const { db, clock } = server.services;
 
+  const inHours = (hours: number): Date => addHours(clock.now(), hours);
   const client = (token?: string): ApiClient => checkedClient(httpClient(server.url, token));
 
   async function unsworn(): Promise<TestMember> {
@@ -52,13 +55,14 @@ export async function startTestServer(log: Log = createLog("error")): Promise<Te
     ...server,
     databaseUrl: database.url,
     client,
+    inHours,
     unsworn,
     visitor,
     async citizen(name) {
       const member = await visitor(name);
       await db.insert(entitlements).values({
         memberId: member.id,
-        store: "test",
+        store: TEST_STORE,
         storeTransactionId: randomUUID(),
         product: "lifetime",
         active: true,
@@ -66,7 +70,7 @@ export async function startTestServer(log: Log = createLog("error")): Promise<Te
       return member;
     },
     async suspend({ id }) {
-      const suspendedUntil = new Date(clock.now().getTime() + WEEK_MS);
+      const suspendedUntil = inHours(juryRules.suspensionDays * 24);
       await db.update(members).set({ suspendedUntil }).where(eq(members.id, id));
     },
     async advance({ days = 0, hours = 0, minutes = 0 }) {

@@ -1,7 +1,7 @@
+import assert from "node:assert/strict";
 import { fork, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
 import type { Relay } from "./relay";
-import { atLast } from "./until";
 
 export interface ServerSettings {
   databaseUrl: string;
@@ -41,7 +41,8 @@ export function createServer(relay: Relay, settings: Omit<ServerSettings, "datab
         if (!child.killed) server.surprises.push(`A server ended by itself, with code ${code}`);
       });
       child.on("message", (said) => typeof said === "string" && server.surprises.push(said));
-      const [port] = await atLast("a server to start", once(child, "message"));
+      const [port] = await Promise.race([once(child, "message"), once(child, "exit")]);
+      assert(running, "A server did not start");
       server.url = `http://127.0.0.1:${port}`;
     },
     async kill() {

@@ -90,7 +90,7 @@ describe("commenting", () => {
 
   it("allows 500 a day, of which a repeat or a refusal takes none and a delete refunds none", async () => {
     const { teo, post, say } = await startThread(server);
-    const expiresAt = new Date(server.services.clock.now().getTime() + 3_600_000);
+    const expiresAt = server.inHours(1);
     await server.services.db
       .insert(quotaUses)
       .values(Array(498).fill({ subject: teo.id, quota: "comments", expiresAt }));

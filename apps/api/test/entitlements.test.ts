@@ -7,7 +7,7 @@ import { serverForFile, times } from "./support";
 
 const server = await serverForFile();
 const store = storeRemote(server.url);
-const inHours = (hours) => new Date(server.services.clock.now().getTime() + hours * 3_600_000);
+const { inHours } = server;
 
 async function buyer(product, expiresAt?) {
   const member = await server.visitor();

@@ -11,9 +11,7 @@ const rareWords = <Name extends string>(...names: Name[]) =>
 /** Gives the function that stages a member, Ida, who has left a row in every table that can name her. */
 export function fullLifeOn(server: TestServer) {
   const court = courtOf(server);
-  const { clock, testStore } = server.services;
-  const inDays = (days: number) =>
-    new Date(clock.now().getTime() + days * 86_400_000).toISOString();
+  const { testStore } = server.services;
 
   return async function liveFully() {
     const personal = rareWords("signedName", "displayName", "bio", "note", "statement", "phone");
@@ -69,7 +67,7 @@ export function fullLifeOn(server: TestServer) {
         const { id } = await ida.createProposal({
           id: space.id,
           ...question,
-          closesAt: inDays(days),
+          closesAt: server.inHours(days * 24).toISOString(),
         });
         await friend.voteOnProposal({ id, optionIndex: 0 });
         return ida.voteOnProposal({ id, optionIndex: 1 });

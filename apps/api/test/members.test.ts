@@ -57,7 +57,7 @@ describe("following", () => {
 
   it("allows 400 new follows a day, and unfollowing refunds none", async () => {
     const [mara, teo] = await pair();
-    const expiresAt = new Date(server.services.clock.now().getTime() + 3_600_000);
+    const expiresAt = server.inHours(1);
     await server.services.db
       .insert(quotaUses)
       .values(Array(399).fill({ subject: mara.id, quota: "follows", expiresAt }));

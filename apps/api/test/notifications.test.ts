@@ -57,7 +57,7 @@ describe("who is told", () => {
   it("names the Proposal whose result is in", async () => {
     const ana = await server.citizen();
     const space = await ana.createSpace({ name: "Old Town", description: "" });
-    const closesAt = new Date(server.services.clock.now().getTime() + 7_200_000).toISOString();
+    const closesAt = server.inHours(2).toISOString();
     const title = "Plant the square";
     const { id } = await ana.createProposal({
       id: space.id,

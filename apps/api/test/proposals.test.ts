@@ -7,7 +7,7 @@ import { idsOf, readAll, serverForFile, times } from "./support";
 
 const server = await serverForFile();
 const { db, clock } = server.services;
-const inMinutes = (minutes: number) => new Date(clock.now().getTime() + minutes * 60_000);
+const inMinutes = (minutes: number) => server.inHours(minutes / 60);
 
 async function openSpace() {
   const author = await server.citizen("Mara Lind");

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { routes, type Route, type RouteName } from "@isego/contract";
 import type { TestMember, TestServer } from "@isego/dev/testing/test-server";
-import { addHours } from "date-fns/addHours";
 import { courtOf } from "./court";
 import { password, signInSteps } from "./sign-in-support";
 
@@ -26,7 +25,7 @@ export function fieldsOf({ query, body = query }: Route): string[] {
 export function sampleCallsOn(server: TestServer) {
   const court = courtOf(server);
   const signIn = signInSteps(server);
-  const { clock, testStore } = server.services;
+  const { testStore } = server.services;
 
   return async function stageFor(owner: TestMember) {
     await court.citizens(4);
@@ -50,7 +49,7 @@ export function sampleCallsOn(server: TestServer) {
       title: "Plant more trees",
       options: ["Yes", "No"],
       optionIndex: 1,
-      closesAt: addHours(clock.now(), 24).toISOString(),
+      closesAt: server.inHours(24).toISOString(),
       targetType: "post",
       targetId: neighboursPost.id,
       articleCode: "C1",

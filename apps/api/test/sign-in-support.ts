@@ -1,11 +1,10 @@
 import { randomUUID } from "node:crypto";
+import { codeIn } from "@isego/dev/stand-ins/mailbox";
 import type { TestServer } from "@isego/dev/testing/test-server";
 
 export const password = "a long walk home";
 
 export const newEmail = () => `${randomUUID()}@example.org`;
-
-export const codeIn = (text = "") => text.match(/\b\d{6}\b/)?.[0] ?? "";
 
 export const otherThan = (code: string) => (code === "000000" ? "000001" : "000000");
 

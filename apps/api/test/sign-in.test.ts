@@ -1,8 +1,9 @@
 import { locales } from "@isego/contract";
 import { accounts, sessions, signInCodes } from "@isego/database";
+import { codeIn } from "@isego/dev/stand-ins/mailbox";
 import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
-import { codeIn, newEmail, password, signInSteps } from "./sign-in-support";
+import { newEmail, password, signInSteps } from "./sign-in-support";
 import { serverForFile, times } from "./support";
 
 const server = await serverForFile();

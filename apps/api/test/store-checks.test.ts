@@ -5,7 +5,7 @@ import { serverForFile, times } from "./support";
 
 const server = await serverForFile({ info() {}, error() {} });
 const { clock, db, stores } = server.services;
-const inHours = (hours) => new Date(clock.now().getTime() + hours * 3_600_000);
+const { inHours } = server;
 const tierOf = async (member) => (await member.getMe()).tier;
 
 /** A store that knows one subscription, and says of it whatever the test has set. */

@@ -9,7 +9,7 @@ import { fetchFrom } from "./loopback";
 import { newChain, newKeys } from "./signing";
 
 const server = await serverForFile({ info() {}, error() {} });
-const inDays = (days) => server.services.clock.now().getTime() + days * 86_400_000;
+const inDays = (days) => server.inHours(days * 24).getTime();
 
 const { sign, rootCertificate } = newChain();
 const { privateKey, publicKey } = newKeys("ec");

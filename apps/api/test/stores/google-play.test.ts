@@ -8,7 +8,7 @@ import { fetchFrom } from "./loopback";
 import { newKeys } from "./signing";
 
 const server = await serverForFile({ info() {}, error() {} });
-const nextYear = new Date(server.services.clock.now().getTime() + 365 * 86_400_000).toJSON();
+const nextYear = server.inHours(365 * 24).toJSON();
 
 const { privateKey, publicKey } = newKeys("rsa");
 const account = { packageName: "org.example.isego", email: "play@example.org", key: privateKey };
