@@ -22,7 +22,7 @@ function project(platform) {
 
 module.exports = {
   projects: [project("ios"), project("android")],
-  globalSetup: "<rootDir>/test/setup/compile-css.js",
+  globalSetup: "<rootDir>/test/setup/compile-css.ts",
   // The tests run on fake timers. This only gives a slow machine time to compile the app.
   testTimeout: 300_000,
 };

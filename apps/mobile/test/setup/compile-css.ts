@@ -1,7 +1,7 @@
-const { execFileSync } = require("node:child_process");
+import { execFileSync } from "node:child_process";
 
 /** Runs Tailwind as Metro does for a phone, once, and hands the result to every test file. */
-module.exports = ({ rootDir }) => {
+export default function compileCss({ rootDir }: { rootDir: string }) {
   const tailwind = require.resolve("tailwindcss/lib/cli");
   process.env.NATIVE_CSS = execFileSync(
     process.execPath,
@@ -13,4 +13,4 @@ module.exports = ({ rootDir }) => {
       stdio: "pipe",
     },
   );
-};
+}
