@@ -6,13 +6,14 @@ import {
   type Comment,
   type Page,
 } from "@isego/contract";
-import { comments, prepared, type Queryable, type Statement } from "@isego/database";
+import { comments, preparedSql, type Queryable, type Statement } from "@isego/database";
 import { asc, desc, gt, lt, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Call } from "../core";
 import { readCursor, toPage } from "../core/paging";
 import { isAnyOf, param, seenBy } from "../core/sql";
 import { isInThread } from "../items/count-comment";
+import { selectList } from "../items/select-list";
 import { requirePost } from "../posts/get-post";
 import { findPlace } from "./find-place";
 import { afterPath, isBeneath, LAST_PATH } from "./paths";
@@ -50,14 +51,9 @@ function findPageBy(order: typeof asc, isPast: typeof gt): Statement<CommentRow[
       select id from comments where ${isBeneath(sql`fitted.path`)} order by path limit room
     ) reply where room > 0)`;
 
-  return prepared((db) =>
-    db
-      .select(commentColumns)
-      .from(comments)
-      .where(isAnyOf(comments.id, pageIds))
-      .orderBy(order(sql`${comments.path}[1]`), comments.path)
-      .limit(sql.placeholder("rowLimit")),
-  );
+  return preparedSql<CommentRow>(sql`
+    select ${selectList(commentColumns)} from comments where ${isAnyOf(comments.id, pageIds)}
+    order by ${order(sql`path[1]`)}, path limit ${rowLimit}`);
 }
 
 const findPage = { oldest: findPageBy(asc, gt), newest: findPageBy(desc, lt) };

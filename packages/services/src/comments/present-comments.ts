@@ -26,16 +26,17 @@ export type CommentRow = ItemRow & Omit<Comment, keyof ItemRow | "mentions">;
 
 export async function presentComments(db: Queryable, rows: CommentRow[]): Promise<Comment[]> {
   const presentItem = await itemPresenter(db, rows);
-  return rows.map((row) => ({
-    ...presentItem(row),
-    postId: row.postId,
-    parentId: row.parentId,
-    replyTo: row.readable ? row.replyTo : null,
-    depth: row.depth,
-    replyCount: row.replyCount,
-    // A folded placeholder would hint at its author.
-    muted: row.readable && row.muted,
-  }));
+  return rows.map((row) =>
+    Object.assign(presentItem(row), {
+      postId: row.postId,
+      parentId: row.parentId,
+      replyTo: row.readable ? row.replyTo : null,
+      depth: row.depth,
+      replyCount: row.replyCount,
+      // A folded placeholder would hint at its author.
+      muted: row.readable && row.muted,
+    }),
+  );
 }
 
 export async function presentPage(db: Queryable, page: Page<CommentRow>): Promise<Page<Comment>> {
