@@ -52,6 +52,16 @@ it("reads a body as JSON even if it is labelled otherwise", async () => {
   expect(await mara.getMe()).toMatchObject({ bio: "Cyclist" });
 });
 
+it("takes a blank query parameter as not given", async () => {
+  const { id } = await mara.createPost({ text: "Any news?" });
+  const parent = await mara.createComment({ id, text: "None." });
+  await mara.createComment({ id, text: "Still none.", parentId: parent.id });
+
+  const blanks = "cursor=&limit=&sort=&repliesPerBranch=";
+  expect((await send("GET", `/posts/${id}/comments?${blanks}`)).items).toHaveLength(2);
+  expect(await send("GET", "/search/posts?q=")).toMatchObject({ status: 200, items: [] });
+});
+
 it("names each field at fault, and why", async () => {
   await expect(mara.updateMe({ displayName: "M", bio: "a".repeat(301) })).rejects.toMatchObject({
     message: "displayName is too short; bio is too long.",

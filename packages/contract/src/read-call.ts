@@ -6,7 +6,7 @@ import { id } from "./shapes";
 
 export interface RawCall {
   id?: unknown;
-  query?: unknown;
+  query?: object;
   body?: unknown;
   idempotencyKey?: unknown;
 }
@@ -19,11 +19,16 @@ function readId(raw: unknown): { id: string } {
   return { id: parsed.data };
 }
 
+/** `?limit=` says as little as no `limit` at all. */
+function withoutBlanks(query: object = {}): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
+}
+
 /** Checks what came over the wire and joins it into the one object that a handler takes. */
 export function readCall(route: Route, raw: RawCall): object {
   return {
     ...(route.path.includes(":id") && readId(raw.id)),
-    ...(route.query && parseInput(route.query, raw.query ?? {})),
+    ...(route.query && parseInput(route.query, withoutBlanks(raw.query))),
     ...(route.body && (parseInput(route.body, raw.body ?? {}) as object)),
     ...(route.idempotent && parseInput(keyInput, { idempotencyKey: raw.idempotencyKey })),
   };

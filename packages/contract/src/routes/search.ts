@@ -6,7 +6,7 @@ import { profile } from "./members";
 import { post } from "./posts";
 import { space } from "./spaces";
 
-const q = memberText(textRules.search);
+const q = memberText(textRules.search).default("");
 const search = { method: "get", access: "sworn", query: pageQuery.extend({ q }) } as const;
 
 export const searchRoutes = defineRoutes({
