@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import type { Access } from "./access";
+import { pageOf, pageQuery, type Page } from "./shapes";
 
 /** One API call. Validation, guards, the typed client and OpenAPI all come from this entry. */
 export interface Route {
@@ -23,6 +24,18 @@ export const idempotencyHeader = "Idempotency-Key";
 
 export function defineRoutes<const Table extends RouteTable>(table: Table): Table {
   return table;
+}
+
+interface ListRoute<Item> {
+  method: "get";
+  access: "sworn";
+  query: typeof pageQuery;
+  response: z.ZodType<Page<Item>>;
+}
+
+/** What the routes that page through `item`s have in common. */
+export function listOf<Item>(item: z.ZodType<Item>): ListRoute<Item> {
+  return { method: "get", access: "sworn", query: pageQuery, response: pageOf(item) };
 }
 
 export function successStatus(route: Route): number {

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { textRules } from "../limits";
-import { defineRoutes } from "../route";
-import { count, id, instant, itemTypes, memberText, pageOf, pageQuery } from "../shapes";
+import { defineRoutes, listOf } from "../route";
+import { count, id, instant, itemTypes, memberText } from "../shapes";
 import { article } from "./charter";
 
 /** A day here is 24 hours, whatever the calendar does. */
@@ -82,20 +82,16 @@ export type AuthorCase = z.infer<typeof authorCase>;
 
 export type Case = JurorCase | AuthorCase;
 
-const caseList = { method: "get", access: "sworn", query: pageQuery } as const;
-
 export const caseRoutes = defineRoutes({
   listMyCases: {
-    ...caseList,
+    ...listOf(authorCase),
     path: "/me/cases",
     summary: "Cases about what the caller wrote",
-    response: pageOf(authorCase),
   },
   listJuryCases: {
-    ...caseList,
+    ...listOf(jurorCase),
     path: "/jury/cases",
     summary: "Open cases that the caller judges",
-    response: pageOf(jurorCase),
   },
   getCase: {
     method: "get",

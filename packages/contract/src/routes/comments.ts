@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { maxCommentDepth, pageSize, textRules } from "../limits";
-import { defineRoutes } from "../route";
-import { author, count, id, item, memberText, pageOf, pageQuery } from "../shapes";
+import { defineRoutes, listOf } from "../route";
+import { author, count, id, item, memberText, pageQuery } from "../shapes";
 
 const comment = item
   .extend({
@@ -18,16 +18,9 @@ const comment = item
   .meta({ id: "Comment" });
 export type Comment = z.infer<typeof comment>;
 
-const commentList = {
-  method: "get",
-  access: "sworn",
-  query: pageQuery,
-  response: pageOf(comment),
-} as const;
-
 export const commentRoutes = defineRoutes({
   listComments: {
-    ...commentList,
+    ...listOf(comment),
     path: "/posts/:id/comments",
     summary: "A thread, flat, in reading order",
     query: pageQuery.extend({
@@ -36,7 +29,7 @@ export const commentRoutes = defineRoutes({
     }),
   },
   listReplies: {
-    ...commentList,
+    ...listOf(comment),
     path: "/comments/:id/replies",
     summary: "Everything beneath a comment, flat, in reading order",
     query: pageQuery.extend({
@@ -45,7 +38,7 @@ export const commentRoutes = defineRoutes({
     }),
   },
   listMemberComments: {
-    ...commentList,
+    ...listOf(comment),
     path: "/members/:id/comments",
     summary: "A member's comments, newest first",
   },

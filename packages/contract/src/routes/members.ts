@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { defineRoutes } from "../route";
-import { author, count, instant, pageOf, pageQuery } from "../shapes";
+import { defineRoutes, listOf } from "../route";
+import { author, count, instant } from "../shapes";
 
 export const profile = author
   .extend({
@@ -18,12 +18,6 @@ export const profile = author
   .meta({ id: "Profile" });
 export type Profile = z.infer<typeof profile>;
 
-const memberList = {
-  method: "get",
-  access: "sworn",
-  query: pageQuery,
-  response: pageOf(profile),
-} as const;
 const set = { method: "put", access: "sworn" } as const;
 const unset = { method: "delete", access: "sworn" } as const;
 
@@ -35,10 +29,18 @@ export const memberRoutes = defineRoutes({
     access: "sworn",
     response: profile,
   },
-  listFollowers: { ...memberList, path: "/members/:id/followers", summary: "Who follows them" },
-  listFollowing: { ...memberList, path: "/members/:id/following", summary: "Whom they follow" },
-  listMuted: { ...memberList, path: "/me/muted", summary: "Whom the caller has muted" },
-  listBlocked: { ...memberList, path: "/me/blocked", summary: "Whom the caller has blocked" },
+  listFollowers: {
+    ...listOf(profile),
+    path: "/members/:id/followers",
+    summary: "Who follows them",
+  },
+  listFollowing: {
+    ...listOf(profile),
+    path: "/members/:id/following",
+    summary: "Whom they follow",
+  },
+  listMuted: { ...listOf(profile), path: "/me/muted", summary: "Whom the caller has muted" },
+  listBlocked: { ...listOf(profile), path: "/me/blocked", summary: "Whom the caller has blocked" },
   follow: { ...set, path: "/members/:id/follow", summary: "Follow a member" },
   unfollow: { ...unset, path: "/members/:id/follow", summary: "Stop following a member" },
   mute: { ...set, path: "/members/:id/mute", summary: "Mute a member" },

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { defineRoutes } from "../route";
-import { author, count, id, instant, mention, pageOf, pageQuery } from "../shapes";
+import { defineRoutes, listOf } from "../route";
+import { author, count, id, instant, mention } from "../shapes";
 import { verdicts } from "./cases";
 
 export const notificationKinds = [
@@ -75,12 +75,9 @@ export type PushSettings = z.infer<typeof pushSettings>;
 
 export const notificationRoutes = defineRoutes({
   listNotifications: {
-    method: "get",
+    ...listOf(notification),
     path: "/notifications",
     summary: "The caller's notifications, newest first",
-    access: "sworn",
-    query: pageQuery,
-    response: pageOf(notification),
   },
   getNotification: {
     method: "get",

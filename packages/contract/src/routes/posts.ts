@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { textRules } from "../limits";
-import { defineRoutes } from "../route";
-import { count, id, instant, item, memberText, mention, pageOf, pageQuery } from "../shapes";
+import { defineRoutes, listOf } from "../route";
+import { count, id, instant, item, memberText, mention, pageQuery } from "../shapes";
 
 export const reactionKinds = ["agree", "disagree", "insightful", "thanks"] as const;
 export type ReactionKind = (typeof reactionKinds)[number];
@@ -29,16 +29,10 @@ const revision = z.object({ text: z.string(), mentions: z.array(mention), create
 export type Revision = z.infer<typeof revision>;
 
 const text = memberText(textRules.post);
-const postList = {
-  method: "get",
-  access: "sworn",
-  query: pageQuery,
-  response: pageOf(post),
-} as const;
 
 export const postRoutes = defineRoutes({
   listFeed: {
-    ...postList,
+    ...listOf(post),
     path: "/feed",
     summary: "Own, followed and joined Spaces' posts",
     query: pageQuery.extend({
@@ -47,10 +41,10 @@ export const postRoutes = defineRoutes({
         .meta({ description: "Without a cursor, leaves out what is newer than this" }),
     }),
   },
-  listDiscover: { ...postList, path: "/discover", summary: "Everyone's posts" },
-  listMemberPosts: { ...postList, path: "/members/:id/posts", summary: "A member's posts" },
-  listSpacePosts: { ...postList, path: "/spaces/:id/posts", summary: "A Space's posts" },
-  listSavedPosts: { ...postList, path: "/me/saved", summary: "The caller's saved posts" },
+  listDiscover: { ...listOf(post), path: "/discover", summary: "Everyone's posts" },
+  listMemberPosts: { ...listOf(post), path: "/members/:id/posts", summary: "A member's posts" },
+  listSpacePosts: { ...listOf(post), path: "/spaces/:id/posts", summary: "A Space's posts" },
+  listSavedPosts: { ...listOf(post), path: "/me/saved", summary: "The caller's saved posts" },
   createPost: {
     method: "post",
     path: "/posts",
@@ -83,12 +77,9 @@ export const postRoutes = defineRoutes({
     access: "sworn",
   },
   listRevisions: {
-    method: "get",
+    ...listOf(revision),
     path: "/posts/:id/revisions",
     summary: "A post's earlier versions, newest first",
-    access: "sworn",
-    query: pageQuery,
-    response: pageOf(revision),
   },
   setReaction: {
     method: "put",

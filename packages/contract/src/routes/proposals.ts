@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { textRules } from "../limits";
-import { defineRoutes } from "../route";
-import { author, count, id, instant, memberText, pageOf, pageQuery } from "../shapes";
+import { defineRoutes, listOf } from "../route";
+import { author, count, id, instant, memberText } from "../shapes";
 import { samenessKey } from "../text/sameness-key";
 
 export const proposalRules = { minOptions: 2, maxOptions: 6, minHours: 1, maxDays: 90 } as const;
@@ -32,12 +32,9 @@ const options = z
 
 export const proposalRoutes = defineRoutes({
   listProposals: {
-    method: "get",
+    ...listOf(proposal),
     path: "/spaces/:id/proposals",
     summary: "A Space's Proposals, newest first",
-    access: "sworn",
-    query: pageQuery,
-    response: pageOf(proposal),
   },
   createProposal: {
     method: "post",

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { textRules } from "../limits";
-import { defineRoutes } from "../route";
-import { id, instant, item, itemTypes, memberText, pageOf, pageQuery } from "../shapes";
+import { defineRoutes, listOf } from "../route";
+import { id, instant, item, itemTypes, memberText } from "../shapes";
 import { caseProgress, caseStates } from "./cases";
 
 const reportStages = ["waiting", ...caseStates, "lapsed"] as const;
@@ -49,11 +49,8 @@ export const reportRoutes = defineRoutes({
     response: report,
   },
   listMyReports: {
-    method: "get",
+    ...listOf(report),
     path: "/me/reports",
     summary: "The caller's reports and how far each has come",
-    access: "sworn",
-    query: pageQuery,
-    response: pageOf(report),
   },
 });

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { textRules } from "../limits";
-import { defineRoutes } from "../route";
-import { author, count, id, instant, memberText, pageOf, pageQuery } from "../shapes";
+import { defineRoutes, listOf } from "../route";
+import { author, count, id, instant, memberText } from "../shapes";
 import { profile } from "./members";
 
 export const space = z
@@ -19,16 +19,14 @@ export const space = z
 export type Space = z.infer<typeof space>;
 
 const description = memberText(textRules.spaceDescription);
-const spaceList = {
-  method: "get",
-  access: "sworn",
-  query: pageQuery,
-  response: pageOf(space),
-} as const;
 
 export const spaceRoutes = defineRoutes({
-  listSpaces: { ...spaceList, path: "/spaces", summary: "Every Space, newest first" },
-  listMySpaces: { ...spaceList, path: "/me/spaces", summary: "The Spaces that the caller joined" },
+  listSpaces: { ...listOf(space), path: "/spaces", summary: "Every Space, newest first" },
+  listMySpaces: {
+    ...listOf(space),
+    path: "/me/spaces",
+    summary: "The Spaces that the caller joined",
+  },
   createSpace: {
     method: "post",
     path: "/spaces",
@@ -55,12 +53,9 @@ export const spaceRoutes = defineRoutes({
     response: space,
   },
   listSpaceMembers: {
-    method: "get",
+    ...listOf(profile),
     path: "/spaces/:id/members",
     summary: "A Space's members",
-    access: "sworn",
-    query: pageQuery,
-    response: pageOf(profile),
   },
   joinSpace: {
     method: "put",
