@@ -37,6 +37,7 @@ export async function prepareTown(
   const { db } = services;
   // The transaction only holds the lock, which makes servers that start together take turns.
   await transaction(db, async (tx) => {
+    await tx.execute("set local idle_in_transaction_session_timeout = 0");
     await advisoryLock(tx, "demo town");
     await clearHalfTown(db);
     if (!seed || (await wasEverUsed(db))) return;
