@@ -8,8 +8,8 @@ import { createThrowawayDatabase } from "../database";
 
 const entry = fileURLToPath(new URL("main.ts", import.meta.url));
 
-function start(settings: Record<string, string>) {
-  const child = spawn(process.execPath, ["--import", "tsx", entry, "--no-seed"], {
+function start(settings: Record<string, string>, options = ["--no-seed"]) {
+  const child = spawn(process.execPath, ["--import", "tsx", entry, ...options], {
     env: { ...process.env, HOST: "", PORT: "0", ...settings },
   });
   onTestFinished(() => void child.kill());
@@ -42,6 +42,17 @@ describe("the dev server's entry", () => {
 
     child.kill();
     expect(await once(child, "exit")).toEqual([0, null]);
+  });
+
+  it("seeds an empty database before it listens", { timeout: 180_000 }, async () => {
+    const database = await createThrowawayDatabase();
+    onTestFinished(() => database.drop());
+
+    let said = "";
+    for await (const output of start({ DATABASE_URL: database.url }, []).stdout) {
+      if ((said += output).includes("http://")) break;
+    }
+    expect(said).toMatch(/demo town.*API is at/s);
   });
 
   it("says what to set when no database server answers", async () => {
