@@ -8,11 +8,11 @@ function loadEntry(apiUrl: string) {
   jest.requireActual("../index");
 }
 
-it.each(["http://isego.example.org", ""])("refuses to start with the API at %j", (apiUrl) => {
-  expect(() => loadEntry(apiUrl)).toThrow("https address");
-});
+// One test, because an entry that has once loaded is not run again.
+it("starts only with an https server, and signs in at that one", async () => {
+  expect(() => loadEntry("")).toThrow("https address");
+  expect(() => loadEntry("http://town.example.org")).toThrow("https address");
 
-it("starts at Welcome, and signs in at the server that it was built for", async () => {
   const register = jest.spyOn(AppRegistry, "registerComponent");
   loadEntry("https://town.example.org/");
   const App = register.mock.calls[0][1]();
