@@ -38,6 +38,9 @@ export default {
     },
   },
   plugins: [
-    plugin(({ addUtilities }) => addUtilities({ ".pressed": { transform: "scale(0.98)" } })),
+    // On a phone `motion-safe:` never matches, and `transform: scale()` is dropped.
+    plugin(({ addUtilities }) =>
+      addUtilities({ ".pressed": { "@media not (prefers-reduced-motion)": { scale: "0.98" } } }),
+    ),
   ],
 } satisfies Config;

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useEffect } from "react";
 import { paths } from "../lib/paths";
 
-const POST_LINK = /\/post\/([\w-]+)(?:\?comment=([\w-]+))?/;
+const POST_LINK = /\/post\/([\w-]+)(?![\w/-])(?:\?comment=([\w-]+))?/;
 
 // Outside React, because signing in mounts every screen anew.
 let link: { url: string; held: boolean } | null = null;

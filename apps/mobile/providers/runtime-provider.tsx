@@ -19,6 +19,8 @@ export function RuntimeProvider({
 }): ReactNode {
   const [runtime, setRuntime] = useState<Runtime | null>(null);
   useEffect(() => void launch(device, setRuntime), [device]);
+  // Android can end the screens and keep the JavaScript, which then launches a second runtime.
+  useEffect(() => runtime?.close, [runtime]);
 
   if (!runtime) return null;
   return (

@@ -6,7 +6,7 @@ import { focusManager } from "@tanstack/react-query";
 import { loadAsync } from "expo-font";
 import { AppState } from "react-native";
 import type { Device } from "../device/device";
-import { watchConnection } from "../lib/connection";
+import { doubtConnection, watchConnection } from "../lib/connection";
 import { loadLanguage } from "../lib/language";
 import { tick } from "../stores/clock-store";
 import { readSession } from "./session";
@@ -28,6 +28,8 @@ function watchForeground(): void {
     const appState = AppState.addEventListener("change", (state) => {
       tick();
       setFocused(state === "active");
+      // iOS tells an app in the background nothing of the network.
+      if (state === "active") doubtConnection();
     });
     return () => {
       clearInterval(ticking);

@@ -80,7 +80,7 @@ async function restore(client: QueryClient, owner: string): Promise<void> {
 export async function openOfflineCache(
   client: QueryClient,
   memberId: string,
-): Promise<{ erase(): Promise<void> }> {
+): Promise<{ close(): void; erase(): Promise<void> }> {
   const owner = `${memberId} ${Constants.expoConfig?.version}`;
   // All of it can be fetched again, so a failure to read or write it is no loss.
   const ignore = (): void => undefined;
@@ -97,11 +97,16 @@ export async function openOfflineCache(
   });
   const appState = AppState.addEventListener("change", flush);
 
+  function close(): void {
+    unsubscribe();
+    appState.remove();
+    clearTimeout(timer);
+  }
+
   return {
+    close,
     erase() {
-      unsubscribe();
-      appState.remove();
-      clearTimeout(timer);
+      close();
       return AsyncStorage.removeItem(STORAGE_KEY);
     },
   };

@@ -20,6 +20,8 @@ export interface Runtime {
   drafts: DraftStore;
   startSession(token: string): Promise<void>;
   endSession(): Promise<void>;
+  /** Stops writing to the phone. The session goes on. */
+  close(): void;
 }
 
 /** `handOver` gets the runtime that follows this one, when a session starts or ends. */
@@ -69,5 +71,6 @@ export async function startRuntime(
     drafts,
     startSession,
     endSession,
+    close: () => offlineCache?.close(),
   };
 }

@@ -3,6 +3,7 @@ import { expect, jest } from "@jest/globals";
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import type { ReactElement } from "react";
+import { DeviceEventEmitter } from "react-native";
 import { phoneDevice } from "../device/phone-device";
 import { storeBilling } from "../device/store-billing";
 import { Root } from "../root";
@@ -48,6 +49,11 @@ export async function setConnected(api: FakeApi, isConnected: boolean) {
   api.reachable = isConnected;
   const [hear] = jest.mocked(NetInfo.addEventListener).mock.lastCall ?? [];
   act(() => hear?.({ isConnected, isInternetReachable: isConnected } as NetInfoState));
+  await settle();
+}
+
+export async function moveTo(state: "active" | "background") {
+  act(() => DeviceEventEmitter.emit("appState", state));
   await settle();
 }
 

@@ -1,9 +1,11 @@
 import { notify } from "@isego/dev/stand-ins/fake-api/staging";
 import { beforeEach, describe, expect, it, jest } from "@jest/globals";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getExpoPushTokenAsync, requestPermissionsAsync } from "expo-notifications";
-import { AppState, DeviceEventEmitter, Platform } from "react-native";
-import { apiUrl, expectGone, expectShown, openApp, settle, tap } from "./app";
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
+import { apiUrl, expectGone, expectShown, moveTo, openApp, settle, tap, type } from "./app";
 import { phone } from "./phone";
 import { buildTown, type Town } from "./town";
 
@@ -83,16 +85,33 @@ describe("push", () => {
 });
 
 it("catches up on its return from the background", async () => {
-  const moveTo = (state: "active" | "background") =>
-    act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, hear]) => hear(state)));
-
   await openApp(api, mara);
-  moveTo("background");
+  await moveTo("background");
   await teo.createPost({ text: "The bus is coming." });
-  moveTo("active");
-  await settle();
+  await moveTo("active");
+  expect(NetInfo.refresh).toHaveBeenCalled();
   await tap("1 new post");
   expectShown("The bus is coming.");
+});
+
+it("keeps nothing after a sign-out, also if the system rebuilt the screens before", async () => {
+  await openApp(api, mara);
+  screen.unmount();
+  await openApp(api, mara, "/settings");
+  await tap("Sign out");
+  await tap("Sign out");
+  await moveTo("background");
+  const kept = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(kept.join()).not.toContain(mara.row.email);
+});
+
+it("speaks a field's error", async () => {
+  await openApp(api, mara, "/edit-profile");
+  await type("Display name", "M");
+  await tap("Save");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    "Write at least 2 characters.",
+  );
 });
 
 it("gives a screen reader a post in one stop, with its actions", async () => {

@@ -1,8 +1,9 @@
 import { palette } from "@isego/contract/palette";
 import { expect, it, jest } from "@jest/globals";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 import { TextInput, useColorScheme, View } from "react-native";
+import { native } from "react-native-css-interop/test";
 import { Press } from "../components/ui/press";
 import { Text } from "../components/ui/text";
 import { ThemeProvider } from "../providers/theme-provider";
@@ -41,8 +42,13 @@ it("marks a field while it has the focus", () => {
   expect(field()).toHaveStyle({ borderColor: palette.dark.accent });
 });
 
-it("dims a press", () => {
+it.each([
+  [false, [{ scaleX: 0.98 }, { scaleY: 0.98 }]],
+  [true, undefined],
+])("dims a press, and with Reduce Motion %s gives it the transform %j", (reduced, transform) => {
   const button = draw(<Press testID="part" />);
+  act(() => native.isReduceMotionEnabled.set(reduced));
   fireEvent(button(), "pressIn");
   expect(button().props.style.opacity).toBeCloseTo(0.7);
+  expect(button().props.style.transform).toEqual(transform);
 });

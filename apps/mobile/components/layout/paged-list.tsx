@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAction } from "../../hooks/data/use-action";
 import type { Paged } from "../../hooks/data/use-paged";
@@ -85,6 +85,7 @@ export function PagedList<Item extends ListItem>({
       onEndReachedThreshold={2}
       onRefresh={() => pull.run()}
       refreshing={pull.isRunning}
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
     />
   );

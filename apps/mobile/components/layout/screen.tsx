@@ -69,8 +69,8 @@ export function Screen({
         {isFocused && <Banners />}
         <View className="w-full max-w-column flex-1 self-center">{children}</View>
         {Boolean(footer) && (
-          <View className="bg-card" style={{ paddingBottom: bottom }}>
-            <View className="w-full max-w-column gap-2 self-center px-4 py-3">{footer}</View>
+          <View className="shrink bg-card" style={{ paddingBottom: bottom }}>
+            <View className="w-full max-w-column shrink gap-2 self-center px-4 py-3">{footer}</View>
           </View>
         )}
       </KeyboardAvoidingView>

@@ -3,11 +3,13 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
 import { clsx } from "clsx";
 import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { closeSheet, useOverlays } from "../../stores/overlay-store";
 
@@ -48,6 +50,7 @@ function OpenSheet({
   children: ReactNode;
 }): ReactNode {
   const sheet = useRef<BottomSheet>(null);
+  const scroll = useRef<BottomSheetScrollViewMethods>(null);
   const { top, bottom } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -77,7 +80,14 @@ function OpenSheet({
         useOverlays.setState((state) => (state.sheet?.id === id ? { sheet: null } : state))
       }
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scroll}
+        keyboardShouldPersistTaps="handled"
+        // The keyboard shortens a tall sheet without scrolling it. Field and button are at its end.
+        onLayout={() =>
+          KeyboardController.isVisible() && scroll.current?.scrollToEnd({ animated: false })
+        }
+      >
         <View
           aria-hidden={closing}
           onAccessibilityEscape={closeSheet}
@@ -99,7 +109,12 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const sheet = useOverlays((state) => state.sheet);
   return (
     <>
-      <View aria-hidden={sheet !== null && !sheet.closing} className="flex-1 bg-canvas">
+      <View
+        // Or a phone would move every screen to a new parent each time that `aria-hidden` changes.
+        collapsable={false}
+        aria-hidden={sheet !== null && !sheet.closing}
+        className="flex-1 bg-canvas"
+      >
         {children}
       </View>
       {sheet && (

@@ -7,7 +7,7 @@ export function Press({ className, ...props }: PressableProps): ReactNode {
   return (
     <Pressable
       role="button"
-      className={clsx("active:opacity-70 motion-safe:active:pressed", className)}
+      className={clsx("active:opacity-70 active:pressed", className)}
       {...props}
     />
   );

@@ -1,6 +1,6 @@
 // Doubles for the libraries that need a phone. The app's own code all runs as it ships.
 import { jest } from "@jest/globals";
-import { Linking } from "react-native";
+import { AppState, DeviceEventEmitter, Linking } from "react-native";
 import { phone as mockPhone } from "../phone";
 
 const mockFrom = (path: string) => jest.requireActual<Record<string, unknown>>(path);
@@ -31,6 +31,10 @@ jest.mock("expo-linking", () => ({
 }));
 // On Android the router asks React Native instead.
 jest.mocked(Linking.getInitialURL).mockImplementation(async () => mockPhone.link);
+
+jest
+  .mocked(AppState.addEventListener)
+  .mockImplementation((_change, hear) => DeviceEventEmitter.addListener("appState", hear));
 
 jest.mock("expo-secure-store", () => ({
   getItemAsync: async (key: string) => mockPhone.keychain.get(key) ?? null,
