@@ -6,15 +6,15 @@ import {
   type Comment,
   type Page,
 } from "@isego/contract";
-import { comments, preparedSql, type Queryable, type Statement } from "@isego/database";
-import { asc, desc, gt, lt, sql } from "drizzle-orm";
+import { comments, posts, preparedSql, type Queryable, type Statement } from "@isego/database";
+import { asc, desc, eq, gt, lt, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Call } from "../core";
 import { readCursor, toPage } from "../core/paging";
-import { isAnyOf, param, seenBy } from "../core/sql";
+import { existsIn, isAnyOf, param, seenBy } from "../core/sql";
 import { isInThread } from "../items/count-comment";
 import { selectList } from "../items/select-list";
-import { requirePost } from "../posts/get-post";
+import { canOpenPost, requirePost } from "../posts/get-post";
 import { findPlace } from "./find-place";
 import { afterPath, isBeneath, LAST_PATH } from "./paths";
 import { commentColumns, presentPage, type CommentRow } from "./present-comments";
@@ -53,6 +53,7 @@ function findPageBy(order: typeof asc, isPast: typeof gt): Statement<CommentRow[
 
   return preparedSql<CommentRow>(sql`
     select ${selectList(commentColumns)} from comments where ${isAnyOf(comments.id, pageIds)}
+      and ${existsIn(posts, eq(posts.id, param.id), canOpenPost)}
     order by ${order(sql`path[1]`)}, path limit ${rowLimit}`);
 }
 
@@ -85,7 +86,7 @@ function countRepliesAtEnd(rows: CommentRow[], before: number): number {
 
 export async function listComments(call: Call, input: Input): Promise<Page<Comment>> {
   const { limit, repliesPerBranch = null } = input;
-  await requirePost(call.db, input.id, call.viewer.id);
+
   const start = await findStart(call.db, input);
   const rows = await findPage[input.sort](call.db, {
     ...seenBy(call),
@@ -94,6 +95,9 @@ export async function listComments(call: Call, input: Input): Promise<Page<Comme
     perBranch: repliesPerBranch,
     rowLimit: limit + 1,
   });
+
+  // A post that the viewer can't open gives no rows either.
+  if (rows.length === 0) await requirePost(call.db, input.id, call.viewer.id);
 
   const repliesGiven =
     repliesPerBranch === null ? 0 : countRepliesAtEnd(rows.slice(0, limit), start.repliesGiven);

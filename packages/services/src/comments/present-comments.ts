@@ -1,4 +1,4 @@
-import type { Author, Comment, Page } from "@isego/contract";
+import type { Author, Comment, Item, Page } from "@isego/contract";
 import { comments, type Queryable } from "@isego/database";
 import { eq, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
@@ -22,7 +22,7 @@ export const commentColumns = {
   muted: isSilenced(comments.authorId),
 };
 
-export type CommentRow = ItemRow & Omit<Comment, keyof ItemRow | "mentions">;
+export type CommentRow = ItemRow & Omit<Comment, keyof Item>;
 
 export async function presentComments(db: Queryable, rows: CommentRow[]): Promise<Comment[]> {
   const presentItem = await itemPresenter(db, rows);

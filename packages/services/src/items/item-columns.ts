@@ -1,7 +1,7 @@
-import { reports, type comments, type posts } from "@isego/database";
+import { members, reports, type comments, type posts } from "@isego/database";
 import { eq, sql, type SQL } from "drizzle-orm";
 import { existsIn, param } from "../core/sql";
-import { authorOf } from "../standing";
+import { tierOf } from "../standing";
 import { isReadable } from "../visibility";
 
 /** The `reports` row at hand has neither lapsed nor seen its case close. */
@@ -10,7 +10,12 @@ export const isLiveReport: SQL<boolean> = sql`(${reports.liveUntil} is null or $
 /** Select these from `posts` or `comments`, and hand the rows to `itemPresenter`. */
 export const itemColumns = (table: typeof posts | typeof comments) => ({
   id: table.id,
-  author: authorOf(table.authorId),
+  // Plain columns: building JSON for each row is slow in PostgreSQL.
+  authorId: table.authorId,
+  authorName: sql<
+    string | null
+  >`(select display_name from ${members} where ${eq(members.id, table.authorId)})`,
+  authorTier: tierOf(table.authorId),
   text: table.text,
   links: table.links,
   state: table.state,

@@ -1,11 +1,20 @@
-import type { Item } from "@isego/contract";
+import type { Author, Item, Tier } from "@isego/contract";
 import type { Queryable } from "@isego/database";
 import { nameMentions } from "./name-mentions";
 
 /** What `itemColumns` selects. */
-export interface ItemRow extends Omit<Item, "mentions" | "createdAt"> {
+export interface ItemRow extends Omit<Item, "author" | "mentions" | "createdAt"> {
+  authorId: string | null;
+  authorName: string | null;
+  authorTier: Tier;
   createdAt: Date;
   readable: boolean;
+}
+
+function authorIn({ authorId, authorName, authorTier }: ItemRow): Author | null {
+  return authorId && authorName
+    ? { id: authorId, displayName: authorName, tier: authorTier }
+    : null;
 }
 
 /** Gives the function that turns one of `rows` into an item, or into its placeholder. */
@@ -19,7 +28,7 @@ export async function itemPresenter(
   );
   return (row) => ({
     id: row.id,
-    author: row.readable ? row.author : null,
+    author: row.readable ? authorIn(row) : null,
     text: row.readable ? row.text : null,
     links: row.readable ? row.links : [],
     mentions: row.readable ? mentionsIn(row.text) : [],

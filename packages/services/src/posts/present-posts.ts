@@ -1,4 +1,4 @@
-import type { Post, ReactionKind } from "@isego/contract";
+import type { Item, Post, ReactionKind } from "@isego/contract";
 import {
   mutedConversations,
   posts,
@@ -39,7 +39,7 @@ export const postColumns = {
 
 export type PostRow = ItemRow &
   Post["reactions"] &
-  Omit<Post, keyof ItemRow | "mentions" | "reactions" | "editedAt"> & { editedAt: Date | null };
+  Omit<Post, keyof Item | "reactions" | "editedAt"> & { editedAt: Date | null };
 
 const NO_REACTIONS = { agree: 0, disagree: 0, insightful: 0, thanks: 0 };
 
