@@ -37,5 +37,7 @@ export function writeReport(seed: number, { breaches, figures, totals }: Outcome
       promises.map(([promise, found]) => [promise, whole(found.length)]),
     ),
     section("The first breaches", ["Promise", "Breach"], shown),
-  ].join("\n\n");
+  ]
+    .filter(Boolean)
+    .join("\n\n");
 }

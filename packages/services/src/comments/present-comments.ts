@@ -26,6 +26,7 @@ export type CommentRow = ItemRow & Omit<Comment, keyof Item>;
 
 export async function presentComments(db: Queryable, rows: CommentRow[]): Promise<Comment[]> {
   const presentItem = await itemPresenter(db, rows);
+  // A spread would be several times slower, as in `presentPosts`.
   return rows.map((row) =>
     Object.assign(presentItem(row), {
       postId: row.postId,
