@@ -4,7 +4,10 @@ const ZERO_ID = "00000000-0000-0000-0000-000000000000";
 const cursorOf = (position: string) => Buffer.from(position).toString("base64url");
 
 /** Each becomes several letters when normalised, and their order is too random to compress. */
-const swelling = fc.sample(fc.constantFrom(..."㌀㌁㌂㌇㌈㌕㌖㌗㌙㌚㌠㌫㌭㌮㌲㌴㌶㍇㍊㍖"), { seed: 1, numRuns: 240 });
+const swelling = fc.sample(fc.constantFrom(..."㌀㌁㌂㌇㌈㌕㌖㌗㌙㌚㌠㌫㌭㌮㌲㌴㌶㍇㍊㍖"), {
+  seed: 1,
+  numRuns: 240,
+});
 
 /** Texts that have broken other servers, or could break this one. Every field gets each of them. */
 export const oddTexts = [
