@@ -1,7 +1,7 @@
 import type { TestServer } from "@isego/dev/testing/test-server";
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
-import { neighbours, returnToApp } from "./support/steps";
+import { neighbours } from "./support/steps";
 
 const insult = "Anyone who voted for this is an idiot.";
 
@@ -50,7 +50,9 @@ test("three reports, a statement and a jury's vote end in a hidden post", async 
   await authors.tap("Send statement");
   await authors.sees("The jury has your statement");
 
-  await returnToApp(jurors);
+  await jurors.tab(/^Jury/).click();
+  await jurors.sees(insult);
+  await jurors.tab("Discover").click();
   await jurors.seesNo(insult);
   await jurors.tab("Jury, 1 summons").click();
   await jurors.tap(/47 h left/);

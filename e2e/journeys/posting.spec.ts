@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { fillFeed, loseNextAnswer, neighbours } from "./support/steps";
+import { fillFeed, holdCalls, loseNextAnswer, neighbours } from "./support/steps";
 
 test("the counter agrees with the server, and cuts nothing", async ({ server, open }) => {
   const noor = await server.visitor();
@@ -97,4 +97,38 @@ test("an author edits, anyone reads the earlier version, and the author deletes"
   await author.tap("Delete");
   await author.sees("Follow members or join a Space");
   expect((await noor.listFeed()).items).toEqual([]);
+});
+
+test("a new text in an emptied composer is a new post, whatever became of the last", async ({
+  server,
+  open,
+}) => {
+  const noor = await server.visitor();
+  const phone = await open(noor, "/compose");
+  await loseNextAnswer(phone, /\/posts$/);
+  await phone.field("Your post").fill("Keep the library open.");
+  await phone.tap("Post");
+  await phone.sees("Try again when online");
+
+  await phone.field("Your post").clear();
+  await phone.field("Your post").fill("Plant more trees.");
+  await phone.tap("Post");
+  await expect(phone.item("Plant more trees.").row).toBeVisible();
+  await phone.sees("Keep the library open.");
+});
+
+test("a composer that is opened again in mid-send empties once the post is through", async ({
+  server,
+  open,
+}) => {
+  const phone = await open(await server.visitor());
+  const release = await holdCalls(phone, /\/posts$/);
+  await phone.tap("New post");
+  await phone.field("Your post").fill("On a slow line.");
+  await phone.tap("Post");
+  await phone.tap("Close");
+  await phone.tap("New post");
+  await expect(phone.field("Your post")).toHaveValue("On a slow line.");
+  release();
+  await expect(phone.field("Your post")).toHaveValue("");
 });

@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { neighbours } from "./support/steps";
+import { holdCalls, neighbours } from "./support/steps";
 
 test("quick taps end on the last one, on every screen and on the server", async ({
   server,
@@ -8,9 +8,7 @@ test("quick taps end on the last one, on every screen and on the server", async 
   const { noor, mara } = await neighbours(server);
   const { id } = await mara.createPost({ text: "Tap away." });
   const phone = await open(noor);
-  let release = () => {};
-  const held = new Promise<void>((resolve) => (release = resolve));
-  await phone.page.route("**/reaction", (route) => held.then(() => route.continue()), { times: 1 });
+  const release = await holdCalls(phone, /\/reaction$/);
 
   await phone.tap("Agree, 0");
   await phone.tap("Agree, 1");

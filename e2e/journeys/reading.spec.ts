@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { fillFeed, neighbours, returnToApp } from "./support/steps";
+import { fillFeed, neighbours } from "./support/steps";
 
 test("the empty Feed offers members and Spaces until the member leaves it", async ({
   server,
@@ -71,7 +71,7 @@ test("a post that was deleted meanwhile leaves the cached Feed", async ({ server
   const { id } = await mara.createPost({ text: "This goes." });
   const phone = await open(noor);
   await phone.sees("This goes.");
-  await returnToApp(phone);
+
   await mara.deletePost({ id });
   await phone.page.reload();
   await phone.sees("This stays.");

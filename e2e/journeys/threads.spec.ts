@@ -108,7 +108,7 @@ test("a comment that got through unheard isn't doubled, and later words are kept
   await phone.sees("Try again when online");
   await phone.field("Add a comment").fill("Second thought");
   await phone.tap("Send");
-  await phone.sees(/^Your first version had already been posted/);
+  await phone.sees(/^Your first version had already been sent/);
   await expect(phone.field("Add a comment")).toHaveValue("Second thought");
 
   await phone.tap("Send");
@@ -117,4 +117,36 @@ test("a comment that got through unheard isn't doubled, and later words are kept
     { text: "First wording" },
     { text: "Second thought" },
   ]);
+});
+
+test("a thread learns of new comments on return, and keeps an opened branch", async ({
+  server,
+  open,
+}) => {
+  const { noor, say, path } = await conversation(server);
+  const root = await say("Alpha.");
+  for (let number = 1; number <= 6; number += 1) await say(`Reply ${number}.`, root);
+  const phone = await open(noor, path, { viewport: { width: 390, height: 1600 } });
+  await phone.tap("Show 2 more replies");
+  await phone.sees("Reply 6.");
+
+  await say("Omega.");
+  await returnToApp(phone);
+  await phone.sees("Omega.");
+  await phone.sees("Reply 6.");
+});
+
+test("what was typed stays within reach when its post is deleted", async ({ server, open }) => {
+  const { noor, mara, id } = await conversation(server);
+  const phone = await open(noor);
+  await phone.text("The bridge should reopen.").dblclick();
+  await phone.field("Add a comment").fill("A careful answer.");
+  await mara.deletePost({ id });
+  await phone.tap("Send");
+  await phone.sees("There is nothing here");
+  await expect(phone.field("Add a comment")).toHaveValue("A careful answer.");
+
+  await phone.tap("Back");
+  await expect(phone.heading("Feed")).toBeVisible();
+  await phone.seesNo("The bridge should reopen.");
 });

@@ -1,6 +1,6 @@
 import { useLinkingURL } from "expo-linking";
-import { router } from "expo-router";
 import { useEffect } from "react";
+import { goTo } from "../lib/navigation";
 import { paths } from "../lib/paths";
 
 const POST_LINK = /\/post\/([\w-]+)(?![\w/-])(?:\?comment=([\w-]+))?/;
@@ -14,7 +14,7 @@ function noteLink(url: string | null, isWayOpen: boolean): void {
 
   link.held = false;
   const [, postId = "", commentId] = POST_LINK.exec(link.url) ?? [];
-  router.navigate(paths.post(postId, commentId));
+  goTo(paths.post(postId, commentId));
 }
 
 /** A link to a post that comes while the way is barred is opened once sign-in and oath are done. */

@@ -1,5 +1,3 @@
-import { router } from "expo-router";
-
 /** The app's addresses, in one place. */
 export const paths = {
   feed: "/",
@@ -24,9 +22,3 @@ export const paths = {
   charter: "/charter",
   deleteAccount: "/delete-account",
 };
-
-/** A screen that a link opened has nothing behind it. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(paths.feed);
-}

@@ -125,6 +125,7 @@ export const de: Translations = {
     mention: "{{name}} erwähnen, {{about}}",
   },
   draft: {
+    sentEarlier: "Deine erste Fassung war schon gesendet. Deine Änderungen sind noch da.",
     saved: "Entwurf auf dem Handy gesichert",
     failed: "Der Entwurf ließ sich nicht sichern. Gib Speicher auf diesem Handy frei.",
     discard: "Entwurf verwerfen",
@@ -151,7 +152,6 @@ export const de: Translations = {
     moreReplies_other: "{{count, number}} weitere Antworten zeigen",
     add: "Kommentar schreiben",
     send: "Senden",
-    sentEarlier: "Deine erste Fassung war schon gepostet. Deine Änderungen stehen noch im Feld.",
   },
   member: {
     deleted: "Gelöschtes Mitglied",

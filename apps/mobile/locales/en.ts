@@ -119,6 +119,7 @@ export const en = {
     mention: "Mention {{name}}, {{about}}",
   },
   draft: {
+    sentEarlier: "Your first version had already been sent. Your changes are still here.",
     saved: "Draft saved on this phone",
     failed: "The draft couldn’t be saved. Free some space on this phone.",
     discard: "Discard draft",
@@ -145,7 +146,6 @@ export const en = {
     moreReplies_other: "Show {{count, number}} more replies",
     add: "Add a comment",
     send: "Send",
-    sentEarlier: "Your first version had already been posted. Your changes are still in the field.",
   },
   member: {
     deleted: "Deleted member",

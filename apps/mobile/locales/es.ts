@@ -124,6 +124,7 @@ export const es: WithMany<Translations> = {
     mention: "Mencionar a {{name}}, {{about}}",
   },
   draft: {
+    sentEarlier: "Tu primera versión ya se había enviado. Tus cambios siguen aquí.",
     saved: "Borrador guardado en el teléfono",
     failed: "No se pudo guardar el borrador. Libera espacio en este teléfono.",
     discard: "Descartar el borrador",
@@ -153,7 +154,6 @@ export const es: WithMany<Translations> = {
     moreReplies_other: "Ver {{count, number}} respuestas más",
     add: "Añade un comentario",
     send: "Enviar",
-    sentEarlier: "Tu primera versión ya se había publicado. Tus cambios siguen en el campo.",
   },
   member: {
     deleted: "Miembro eliminado",

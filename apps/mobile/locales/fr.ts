@@ -128,6 +128,8 @@ export const fr: WithMany<Translations> = {
     mention: "Mentionner {{name}}, {{about}}",
   },
   draft: {
+    sentEarlier:
+      "Votre première version avait déjà été envoyée. Vos modifications sont toujours là.",
     saved: "Brouillon gardé sur ce téléphone",
     failed: "Le brouillon n’a pas pu être enregistré. Libérez de la place sur ce téléphone.",
     discard: "Effacer le brouillon",
@@ -157,8 +159,6 @@ export const fr: WithMany<Translations> = {
     moreReplies_other: "Voir {{count, number}} autres réponses",
     add: "Ajouter un commentaire",
     send: "Envoyer",
-    sentEarlier:
-      "Votre première version était déjà publiée. Vos modifications sont toujours dans le champ.",
   },
   member: {
     deleted: "Membre supprimé",

@@ -22,7 +22,7 @@ export function createQueryClient(): QueryClient {
     },
   });
   // These are needed even after nothing on screen has read them for a long while.
-  client.setQueryDefaults(["entity"], { gcTime: Infinity });
+  client.setQueryDefaults(keys.entities(), { gcTime: Infinity });
   client.setQueryDefaults(keys.feedPlace, { gcTime: Infinity });
   return client;
 }

@@ -1,5 +1,6 @@
 import type { ApiClient, Page, Post, Profile, Proposal, Space } from "@isego/contract";
 import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
+import { keys } from "./keys";
 
 /** Lists hold ids, and each thing is cached once, so a change shows on every screen at once. */
 export interface Entity<Thing> {
@@ -17,7 +18,7 @@ function entity<Thing extends { id: string }>(
   name: string,
   fetch: Entity<Thing>["fetch"],
 ): Entity<Thing> {
-  const key = (id: string): QueryKey => ["entity", name, id];
+  const key = (id: string): QueryKey => keys.entities(name, id);
   return {
     key,
     fetch,

@@ -25,6 +25,7 @@ export const keys = {
   mySpaces: ["spaces", "mine"],
   allSpaces: ["spaces", "all"],
 
+  entities: family("entity"),
   posts: family("posts"),
   members: family("members"),
   spaces: family("spaces"),

@@ -3,6 +3,7 @@ import type { QueryKey } from "@tanstack/react-query";
 import { entities, fetchIds, type Entity } from "./entities";
 import { feedHead } from "./feed-cache";
 import { keys } from "./keys";
+import { afterSummonsCheck } from "./refresh";
 import type { Runtime } from "./start-runtime";
 
 export interface ListSource<Item> {
@@ -67,7 +68,9 @@ export const lists = {
     proposals(keys.proposals(id), (api, cursor) => api.listProposals({ id, cursor })),
 
   notifications: itemsOf(keys.notifications(), (api, cursor) => api.listNotifications({ cursor })),
-  summons: itemsOf(keys.cases("summons"), (api, cursor) => api.listJuryCases({ cursor })),
+  summons: itemsOf(keys.cases("summons"), (api, cursor, { queryClient }) =>
+    afterSummonsCheck(queryClient, api.listJuryCases({ cursor })),
+  ),
   myReports: itemsOf(keys.cases("reports"), (api, cursor) => api.listMyReports({ cursor })),
   myCases: itemsOf(keys.cases("mine"), (api, cursor) => api.listMyCases({ cursor })),
 };

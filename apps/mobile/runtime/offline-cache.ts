@@ -10,8 +10,9 @@ const STORAGE_KEY = "offline-cache";
 const SAVE_DELAY_MS = 500;
 // Android can't read back an entry of over 2 MB, and a UTF-16 unit takes up to three bytes.
 const MAX_LENGTH = 400_000;
-// Pages to keep on each side of the reading place, by preference. Below zero, no list is kept.
-const REACHES = [3, 1, 0, -1];
+// Pages to keep above the reading place, by preference. Below zero, no list is kept.
+const REACHES = [12, 3, 0, -1];
+const MAX_PAGES_BELOW = 2;
 
 type Entry = [key: QueryKey, data: unknown];
 
@@ -36,7 +37,7 @@ function listEntries(
     list.pages.findIndex(({ items }) => items.includes(placeId ?? "")),
   );
   const around = <Item>(all: Item[]): Item[] =>
-    all.slice(Math.max(0, place - reach), place + reach + 1);
+    all.slice(Math.max(0, place - reach), place + Math.min(reach, MAX_PAGES_BELOW) + 1);
   const kept: IdPages = { pages: around(list.pages), pageParams: around(list.pageParams) };
   const itemKeys = kept.pages.flatMap(({ items }) => items.map(kind.key));
   return [

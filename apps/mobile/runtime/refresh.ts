@@ -1,4 +1,5 @@
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import { closeSheet } from "../stores/overlay-store";
 import { keys } from "./keys";
 
 const contentKeys = [
@@ -21,7 +22,18 @@ export function refreshContent(client: QueryClient): void {
 
 /** On a summons: the phone may hold the text on trial, beside its author's name. */
 export function dropContent(client: QueryClient): void {
+  closeSheet();
   client.setQueryData(keys.feedPlace, null);
-  for (const queryKey of [["entity", "post"], ...contentKeys])
+  for (const queryKey of [keys.entities("post"), ...contentKeys])
     void client.resetQueries({ queryKey });
+}
+
+/** Holds a case back until the badges have seen any new summons, and dropped the content. */
+export async function afterSummonsCheck<Cases>(
+  client: QueryClient,
+  fetching: Promise<Cases>,
+): Promise<Cases> {
+  const cases = await fetching;
+  await client.refetchQueries({ queryKey: keys.badges });
+  return cases;
 }

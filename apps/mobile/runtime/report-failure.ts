@@ -1,5 +1,5 @@
-import { router } from "expo-router";
 import { explain, isRefusal } from "../lib/explain";
+import { goTo } from "../lib/navigation";
 import { paths } from "../lib/paths";
 import { closeSheet, showToast } from "../stores/overlay-store";
 
@@ -7,7 +7,7 @@ import { closeSheet, showToast } from "../stores/overlay-store";
 export function reportFailure(error: unknown): void {
   if (isRefusal(error, "citizen_required")) {
     closeSheet();
-    router.navigate(paths.upgrade);
+    goTo(paths.upgrade);
   } else {
     showToast(explain(error), "error");
   }

@@ -1,9 +1,9 @@
 import type { ApiClient, Refusal } from "@isego/contract";
 import type { QueryClient } from "@tanstack/react-query";
 import type { Device } from "../device/device";
-import { isRefusal } from "../lib/explain";
+import { explain, isRefusal } from "../lib/explain";
 import { loadDraftStore, type DraftStore } from "../stores/draft-store";
-import { useOverlays } from "../stores/overlay-store";
+import { showToast, useOverlays } from "../stores/overlay-store";
 import { createApi } from "./create-api";
 import { createQueryClient } from "./create-query-client";
 import { keys } from "./keys";
@@ -56,7 +56,10 @@ export async function startRuntime(
   }
 
   function onRefusal(refusal: Refusal): void {
-    if (isRefusal(refusal, "unauthenticated")) void endSession();
+    if (isRefusal(refusal, "unauthenticated") && !ended) {
+      showToast(explain(refusal), "error");
+      void endSession();
+    }
     if (isRefusal(refusal, "oath_required", "suspended", "citizen_required")) {
       void queryClient.invalidateQueries({ queryKey: keys.me });
     }

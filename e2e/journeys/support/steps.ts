@@ -76,3 +76,11 @@ export async function loseNextAnswer(phone: Phone, url: RegExp) {
 
 export const returnToApp = (phone: Phone) =>
   phone.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+
+/** Calls of this kind wait until the returned function is called. */
+export async function holdCalls(phone: Phone, url: RegExp) {
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  await phone.page.route(url, (route) => held.then(() => route.continue()));
+  return release;
+}

@@ -9,7 +9,7 @@ import { FeatureRow } from "../../components/ui/feature-row";
 import { Notice } from "../../components/ui/notice";
 import { useRequestDeletion } from "../../hooks/account/use-my-data";
 import { useManageSubscription } from "../../hooks/billing/use-purchases";
-import { goBack } from "../../lib/paths";
+import { goBack } from "../../lib/navigation";
 
 export default function DeleteAccount(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import Constants from "expo-constants";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -17,6 +16,7 @@ import { useMe } from "../../hooks/account/use-me";
 import { useManageSubscription, useRestore } from "../../hooks/billing/use-purchases";
 import { useOpenHostedPage } from "../../hooks/use-hosted-page";
 import { languageNames } from "../../lib/language";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { openSheet } from "../../stores/overlay-store";
 
@@ -39,7 +39,7 @@ export default function Settings(): ReactNode {
             <MenuRow
               icon="workspace-premium"
               label={t(citizenSource === "none" ? "upgrade.action" : "upgrade.lifetime.buy")}
-              onPress={() => router.push(paths.upgrade)}
+              onPress={() => goTo(paths.upgrade)}
             />
           )}
           <MenuRow icon="open-in-new" label={t("subscription.manage")} onPress={manage.mutate} />
@@ -62,20 +62,20 @@ export default function Settings(): ReactNode {
           <MenuRow
             icon="menu-book"
             label={t("settings.readCharter")}
-            onPress={() => router.navigate(paths.charter)}
+            onPress={() => goTo(paths.charter)}
           />
           {!oathRequired && (
             <MenuRow
               icon="volume-off"
               label={t("silence.muted.title")}
-              onPress={() => router.push(paths.silenced("muted"))}
+              onPress={() => goTo(paths.silenced("muted"))}
             />
           )}
           {!oathRequired && (
             <MenuRow
               icon="block"
               label={t("silence.blocked.title")}
-              onPress={() => router.push(paths.silenced("blocked"))}
+              onPress={() => goTo(paths.silenced("blocked"))}
             />
           )}
         </Card>

@@ -5,7 +5,7 @@ import { FormScreen } from "../../components/form/form-screen";
 import { TextField } from "../../components/form/text-field";
 import { useMe, useUpdateProfile } from "../../hooks/account/use-me";
 import { useDraftForm } from "../../hooks/data/use-draft-form";
-import { goBack } from "../../lib/paths";
+import { goBack } from "../../lib/navigation";
 
 const schema = routes.updateMe.body.pick({ displayName: true, bio: true });
 

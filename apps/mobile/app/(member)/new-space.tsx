@@ -27,6 +27,7 @@ export default function NewSpace(): ReactNode {
   const submit = draft.submit(
     (values, idempotencyKey) => create.mutateAsync({ ...values, idempotencyKey }, { onError }),
     (space) => router.replace(paths.space(space.id)),
+    (space, { name, description }) => space.name === name && space.description === description,
   );
 
   return (

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CharterText } from "../../components/charter/charter-text";
@@ -10,6 +9,7 @@ import { IconButton } from "../../components/ui/icon-button";
 import { Text } from "../../components/ui/text";
 import { useCharter } from "../../hooks/account/use-charter";
 import { useMe } from "../../hooks/account/use-me";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 
 export default function Oath(): ReactNode {
@@ -27,7 +27,7 @@ export default function Oath(): ReactNode {
         <IconButton
           icon="settings"
           label={t("settings.title")}
-          onPress={() => router.navigate(paths.settings)}
+          onPress={() => goTo(paths.settings)}
         />
       }
       footer={charter && <OathForm charter={charter} hasRead={readId === charter.id} />}

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, View } from "react-native";
@@ -12,6 +11,7 @@ import { PickerChip } from "../../components/ui/picker-chip";
 import { Text } from "../../components/ui/text";
 import { useLocale } from "../../hooks/account/use-locale";
 import { languageNames } from "../../lib/language";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { openSheet } from "../../stores/overlay-store";
 
@@ -59,14 +59,11 @@ export default function Welcome(): ReactNode {
           </View>
         </View>
         <View className="gap-3 px-2 pb-4">
-          <Button
-            label={t("welcome.signUp")}
-            onPress={() => router.navigate(paths.signIn("signUp"))}
-          />
+          <Button label={t("welcome.signUp")} onPress={() => goTo(paths.signIn("signUp"))} />
           <Button
             look="quiet"
             label={t("welcome.signIn")}
-            onPress={() => router.navigate(paths.signIn("signIn"))}
+            onPress={() => goTo(paths.signIn("signIn"))}
           />
         </View>
       </ScrollBody>

@@ -16,12 +16,13 @@ interface Props {
   type: ItemType;
   item: Item;
   onDelete(): Promise<void>;
+  onDeleted?(): void;
   /** Rows that only one type of item has. */
   children?: ReactNode;
 }
 
 /** The menu of a post or a comment. */
-export function ItemMenu({ type, item, onDelete, children }: Props): ReactNode {
+export function ItemMenu({ type, item, onDelete, onDeleted, children }: Props): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
   const report = useOpenReport();
@@ -33,6 +34,7 @@ export function ItemMenu({ type, item, onDelete, children }: Props): ReactNode {
       action: t("item.delete"),
       danger: true,
       onConfirm: onDelete,
+      onDone: onDeleted,
     });
   }
 

@@ -2,10 +2,10 @@ import type { Mention } from "@isego/contract";
 import { useRecyclingState } from "@shopify/flash-list";
 import { clsx } from "clsx";
 import { openURL } from "expo-linking";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { foldParagraphs, paragraphsOf } from "../../lib/text/paragraphs";
 import { segmentsOf, type Segment, type Writing } from "../../lib/text/segments";
@@ -23,7 +23,7 @@ function Run({ segment }: { segment: Segment }): ReactNode {
       onPress={() =>
         segment.kind === "link"
           ? void openURL(segment.url).catch(reportFailure)
-          : router.push(paths.member(segment.member.id))
+          : goTo(paths.member(segment.member.id))
       }
     >
       {segment.shown}

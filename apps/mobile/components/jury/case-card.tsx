@@ -1,7 +1,7 @@
 import type { Case } from "@isego/contract";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { Quote } from "../item/quote";
 import { Card } from "../ui/card";
@@ -14,7 +14,7 @@ export function CaseCard({ juryCase }: { juryCase: Case }): ReactNode {
   const { t } = useTranslation();
   const [text] = juryCase.versions;
   return (
-    <Card onPress={() => router.navigate(paths.case(juryCase.id))}>
+    <Card onPress={() => goTo(paths.case(juryCase.id))}>
       <CaseHeading article={juryCase.article} stage={juryCase.state} deadline={juryCase.deadline} />
       {text !== undefined && (
         <Quote>

@@ -1,6 +1,6 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
@@ -25,12 +25,12 @@ export function HowJuriesWork(): ReactNode {
           hint={t(`jury.how.${name}.hint`)}
         />
       ))}
-      <Button label={t("upgrade.action")} onPress={() => router.navigate(paths.upgrade)} />
+      <Button label={t("upgrade.action")} onPress={() => goTo(paths.upgrade)} />
       <Button
         compact
         look="bare"
         label={t("settings.readCharter")}
-        onPress={() => router.navigate(paths.charter)}
+        onPress={() => goTo(paths.charter)}
       />
     </Card>
   );

@@ -3,10 +3,9 @@ import { useScrollToTop } from "expo-router";
 import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from "react";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useAction } from "../../hooks/data/use-action";
 import type { Paged } from "../../hooks/data/use-paged";
+import { usePull } from "../../hooks/data/use-pull";
 import { useOnReturn } from "../../hooks/use-on-return";
-import { requireOnline } from "../../lib/connection";
 import { ListEnd } from "./list-end";
 import { NotLoaded } from "./not-loaded";
 
@@ -54,16 +53,14 @@ export function PagedList<Item extends ListItem>({
   const ref = listRef ?? ownRef;
   const { bottom } = useSafeAreaInsets();
   const [atTop, setAtTop] = useState(!props.initialScrollIndex);
-  const pull = useAction(() => {
-    requireOnline();
-    return list.refetch();
-  });
+  const pull = usePull(list);
   useScrollToTop(ref);
   useOnReturn(() => list.freshen?.());
 
   return (
     <FlashList
       {...props}
+      {...pull}
       ref={ref}
       data={list.items}
       keyExtractor={keyOf}
@@ -83,8 +80,7 @@ export function PagedList<Item extends ListItem>({
       }}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
-      onRefresh={() => pull.run()}
-      refreshing={pull.isRunning}
+
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
     />

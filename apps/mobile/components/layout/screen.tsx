@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { goBack } from "../../lib/paths";
+import { goBack } from "../../lib/navigation";
 import { IconButton } from "../ui/icon-button";
 import { Text } from "../ui/text";
 import { Banners } from "./banners";

@@ -1,11 +1,11 @@
 import { clsx } from "clsx";
-import { router } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useGuard } from "../../hooks/account/use-me";
 import { useBadges } from "../../hooks/notifications/use-badges";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { CountBadge } from "../ui/count-badge";
 import { Icon } from "../ui/icon";
@@ -78,7 +78,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         </View>
         <Press
           aria-label={t("composer.title")}
-          onPress={() => guard("goodStanding", () => router.navigate(paths.compose()))}
+          onPress={() => guard("goodStanding", () => goTo(paths.compose()))}
           className="-mt-2 ms-2 size-14 items-center justify-center rounded-full bg-accent"
         >
           <Icon name="edit" size={26} tone="accent-contrast" />

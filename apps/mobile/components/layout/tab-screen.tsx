@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useMe } from "../../hooks/account/use-me";
 import { useBadges } from "../../hooks/notifications/use-badges";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { Avatar } from "../ui/avatar";
 import { IconButton } from "../ui/icon-button";
@@ -21,7 +21,7 @@ function Bell(): ReactNode {
       icon="notifications-none"
       label={label}
       badge={notifications}
-      onPress={() => router.navigate(paths.notifications)}
+      onPress={() => goTo(paths.notifications)}
     />
   );
 }
@@ -30,7 +30,7 @@ function MyAvatar(): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
   return (
-    <Press aria-label={t("member.myProfile")} onPress={() => router.navigate(paths.member(me.id))}>
+    <Press aria-label={t("member.myProfile")} onPress={() => goTo(paths.member(me.id))}>
       <Avatar member={me} />
     </Press>
   );

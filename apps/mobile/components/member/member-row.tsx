@@ -1,8 +1,8 @@
 import type { Profile } from "@isego/contract";
-import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useCached } from "../../hooks/data/use-entity";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { entities } from "../../runtime/entities";
 import { Card } from "../ui/card";
@@ -21,7 +21,7 @@ export function MemberRow({ id, action }: Props): ReactNode {
   if (!member) return null;
   return (
     <View className="flex-row items-center gap-3 py-1.5">
-      <Press onPress={() => router.push(paths.member(id))} className="flex-1">
+      <Press onPress={() => goTo(paths.member(id))} className="flex-1">
         <MemberSummary member={member} />
       </Press>
       <View className="max-w-[45%]">

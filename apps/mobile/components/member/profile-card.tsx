@@ -1,10 +1,10 @@
 import type { Profile } from "@isego/contract";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useGuard, useMe } from "../../hooks/account/use-me";
 import { formatCount, formatDate } from "../../lib/format";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { MemberText } from "../item/member-text";
 import { Avatar } from "../ui/avatar";
@@ -52,8 +52,7 @@ export function ProfileCard({ member }: { member: Profile }): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
   const guard = useGuard();
-  const open = (page: "followers" | "following") => () =>
-    router.push(paths.memberPage(member.id, page));
+  const open = (page: "followers" | "following") => () => goTo(paths.memberPage(member.id, page));
 
   return (
     <Card>
@@ -109,7 +108,7 @@ export function ProfileCard({ member }: { member: Profile }): ReactNode {
           look="quiet"
           icon="edit"
           label={t("member.edit")}
-          onPress={() => guard("goodStanding", () => router.navigate(paths.editProfile))}
+          onPress={() => guard("goodStanding", () => goTo(paths.editProfile))}
         />
       )}
       <FollowButton member={member} />

@@ -1,9 +1,9 @@
 import type { Comment, Profile } from "@isego/contract";
-import { router } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useMe } from "../../hooks/account/use-me";
 import { usePaged } from "../../hooks/data/use-paged";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { lists } from "../../runtime/lists";
 import { ExcerptCard } from "../item/excerpt-card";
@@ -17,7 +17,7 @@ type Section = "posts" | "comments" | "saved";
 
 function renderRow({ item }: { item: string | Comment }): ReactElement {
   if (typeof item === "string") return renderPost({ item });
-  return <ExcerptCard item={item} onPress={() => router.push(paths.post(item.postId, item.id))} />;
+  return <ExcerptCard item={item} onPress={() => goTo(paths.post(item.postId, item.id))} />;
 }
 
 const icons = {

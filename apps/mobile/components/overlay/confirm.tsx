@@ -13,9 +13,11 @@ interface Question {
   danger?: boolean;
   /** The sheet stays open until this succeeds. */
   onConfirm(): Promise<unknown> | void;
+  /** Follows the success, unless the member has left the sheet by then. */
+  onDone?(): void;
 }
 
-function ConfirmSheet({ title, hint, action, danger, onConfirm }: Question): ReactNode {
+function ConfirmSheet({ title, hint, action, danger, onConfirm, onDone }: Question): ReactNode {
   const { t } = useTranslation();
   const { run, isRunning } = useAction(onConfirm);
   return (
@@ -26,9 +28,14 @@ function ConfirmSheet({ title, hint, action, danger, onConfirm }: Question): Rea
           label={action}
           look={danger ? "danger" : "primary"}
           busy={isRunning}
-          onPress={() => run(closeSheet)}
+          onPress={() =>
+            run(() => {
+              closeSheet();
+              onDone?.();
+            })
+          }
         />
-        <Button label={t("common.cancel")} look="quiet" onPress={closeSheet} />
+        <Button label={t("common.cancel")} look="quiet" disabled={isRunning} onPress={closeSheet} />
       </View>
     </>
   );

@@ -1,5 +1,4 @@
 import { reactionKinds, type Post } from "@isego/contract";
-import { router } from "expo-router";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View, type PressableProps } from "react-native";
@@ -7,6 +6,7 @@ import { useCached } from "../../hooks/data/use-entity";
 import { useToggleReaction } from "../../hooks/posts/use-post-choices";
 import { nameOf, plainText } from "../../lib/describe";
 import { formatAge, formatCount } from "../../lib/format";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { entities } from "../../runtime/entities";
 import { serverNow } from "../../stores/clock-store";
@@ -37,7 +37,7 @@ function useSpokenCard(post: Post): PressableProps {
       ? [
           {
             label: t("member.profileOf", { name: author.displayName }),
-            run: () => router.push(paths.member(author.id)),
+            run: () => goTo(paths.member(author.id)),
           },
         ]
       : []),
@@ -62,7 +62,7 @@ function useSpokenCard(post: Post): PressableProps {
 
 function LivePostCard({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
-  const open = (): void => router.push(paths.post(post.id));
+  const open = (): void => goTo(paths.post(post.id));
 
   return (
     <Pressable

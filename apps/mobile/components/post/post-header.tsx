@@ -1,10 +1,10 @@
 import type { Post } from "@isego/contract";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { nameOf } from "../../lib/describe";
 import { formatDate } from "../../lib/format";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { openSheet } from "../../stores/overlay-store";
 import { MemberName } from "../member/member-name";
@@ -25,14 +25,14 @@ export function PostHeader({ post, inDetail }: { post: Post; inDetail?: boolean 
       <Press
         aria-label={t("member.profileOf", { name: nameOf(author) })}
         disabled={!author}
-        onPress={() => author && router.push(paths.member(author.id))}
+        onPress={() => author && goTo(paths.member(author.id))}
       >
         <Avatar member={author} />
       </Press>
       <View className="flex-1">
         <MemberName
           member={author}
-          onPress={author ? () => router.push(paths.member(author.id)) : undefined}
+          onPress={author ? () => goTo(paths.member(author.id)) : undefined}
         />
         <Text variant="caption" tone="ink-faint" numberOfLines={2}>
           {inDetail ? formatDate(post.createdAt, "moment") : <Age since={post.createdAt} />}
@@ -42,7 +42,7 @@ export function PostHeader({ post, inDetail }: { post: Post; inDetail?: boolean 
             <Span
               role="link"
               className="font-strong text-accent-ink"
-              onPress={() => router.push(paths.space(space.id))}
+              onPress={() => goTo(paths.space(space.id))}
             >
               {space.name}
             </Span>

@@ -1,8 +1,8 @@
 import type { Post } from "@isego/contract";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { ItemBody } from "../item/item-body";
 import { Card } from "../ui/card";
@@ -26,7 +26,7 @@ export function PostInDetail({ post }: { post: Post }): ReactNode {
       <ItemBody item={post} variant="lead" />
       {post.editedAt !== null && (
         <Press
-          onPress={() => router.navigate(paths.postPage(post.id, "history"))}
+          onPress={() => goTo(paths.postPage(post.id, "history"))}
           className="-my-2 min-h-11 justify-center"
         >
           <Notice icon="history" message={`${t("post.edited")} · ${t("post.history")}`} />

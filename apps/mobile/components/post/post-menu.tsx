@@ -1,11 +1,11 @@
 import type { Post } from "@isego/contract";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useGuard, useMe } from "../../hooks/account/use-me";
 import { useSetConversationMuted, useSetSaved } from "../../hooks/posts/use-post-choices";
 import { useDeletePost, useSharePost } from "../../hooks/posts/use-write-post";
-import { goBack, paths } from "../../lib/paths";
+import { goBack, goTo } from "../../lib/navigation";
+import { paths } from "../../lib/paths";
 import { showToast } from "../../stores/overlay-store";
 import { ItemMenu } from "../item/item-menu";
 import { SheetMenuRow } from "../ui/menu-row";
@@ -28,18 +28,20 @@ export function PostMenu({ post, leaveOnDelete }: Props): ReactNode {
   async function onDelete(): Promise<void> {
     await deletePost(post);
     showToast(t("post.deleted"));
-    if (leaveOnDelete) goBack();
   }
 
   return (
-    <ItemMenu type="post" item={post} onDelete={onDelete}>
+    <ItemMenu
+      type="post"
+      item={post}
+      onDelete={onDelete}
+      onDeleted={leaveOnDelete ? goBack : undefined}
+    >
       {post.author?.id === me.id && post.state === "visible" && (
         <SheetMenuRow
           icon="edit"
           label={t("post.edit")}
-          onPress={() =>
-            guard("goodStanding", () => router.navigate(paths.postPage(post.id, "edit")))
-          }
+          onPress={() => guard("goodStanding", () => goTo(paths.postPage(post.id, "edit")))}
         />
       )}
       <SheetMenuRow
@@ -52,7 +54,7 @@ export function PostMenu({ post, leaveOnDelete }: Props): ReactNode {
         <SheetMenuRow
           icon="history"
           label={t("post.history")}
-          onPress={() => router.navigate(paths.postPage(post.id, "history"))}
+          onPress={() => goTo(paths.postPage(post.id, "history"))}
         />
       )}
       <SheetMenuRow

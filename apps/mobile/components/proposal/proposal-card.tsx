@@ -1,10 +1,10 @@
 import type { Proposal } from "@isego/contract";
-import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useCached } from "../../hooks/data/use-entity";
 import { nameOf } from "../../lib/describe";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { entities } from "../../runtime/entities";
 import { Card } from "../ui/card";
@@ -31,7 +31,7 @@ function ProposalCard({ id }: { id: string }): ReactNode {
   const proposal = useCached(entities.proposal, id);
   if (!proposal) return null;
   return (
-    <Card onPress={() => router.navigate(paths.proposal(id))}>
+    <Card onPress={() => goTo(paths.proposal(id))}>
       <ProposalTags proposal={proposal} />
       <View>
         <Text variant="leadStrong">{proposal.title}</Text>

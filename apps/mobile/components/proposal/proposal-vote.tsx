@@ -1,10 +1,10 @@
 import type { Proposal } from "@isego/contract";
-import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useMe } from "../../hooks/account/use-me";
 import { useVote } from "../../hooks/spaces/use-space-actions";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { showToast } from "../../stores/overlay-store";
 import { Button } from "../ui/button";
@@ -76,7 +76,7 @@ export function ProposalVote({ proposal }: { proposal: Proposal }): ReactNode {
         />
       )}
       {isOpen && !isCitizen && (
-        <Button label={t("upgrade.action")} onPress={() => router.navigate(paths.upgrade)} />
+        <Button label={t("upgrade.action")} onPress={() => goTo(paths.upgrade)} />
       )}
       {canVote && (
         <Button

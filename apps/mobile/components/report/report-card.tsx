@@ -1,8 +1,8 @@
 import type { Report } from "@isego/contract";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { placeholderOf, plainText } from "../../lib/describe";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { Quote } from "../item/quote";
 import { CaseHeading } from "../jury/case-heading";
@@ -32,9 +32,7 @@ export function ReportCard({ report }: { report: Report }): ReactNode {
         </Quote>
       ) : (
         <Press
-          onPress={() =>
-            router.push(paths.post(report.postId, targetType === "comment" ? item.id : null))
-          }
+          onPress={() => goTo(paths.post(report.postId, targetType === "comment" ? item.id : null))}
         >
           <Quote>
             <Text tone="ink-soft" numberOfLines={4}>

@@ -67,6 +67,7 @@ function ReportSheet({ type, item }: { type: ItemType; item: Item }): ReactNode 
       haptics.success();
       openSheet(<ReportSent author={item.author} />);
     },
+    (made, { articleCode, note }) => made.articleCode === articleCode && made.note === note,
   );
 
   return (

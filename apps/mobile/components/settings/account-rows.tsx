@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useMe } from "../../hooks/account/use-me";
 import { useExportData } from "../../hooks/account/use-my-data";
 import { useSignOut } from "../../hooks/account/use-session";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { useRuntime } from "../../providers/runtime-provider";
 import { askToConfirm } from "../overlay/confirm";
@@ -46,7 +46,7 @@ export function AccountRows(): ReactNode {
         <MenuRow
           icon="delete-outline"
           label={t("deletion.request")}
-          onPress={() => router.navigate(paths.deleteAccount)}
+          onPress={() => goTo(paths.deleteAccount)}
         />
       )}
       <MenuRow icon="logout" danger label={t("settings.signOut")} onPress={confirmSignOut} />

@@ -1,9 +1,9 @@
 import { Refusal, type Access, type Space } from "@isego/contract";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useGuard } from "../../hooks/account/use-me";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { reportFailure } from "../../runtime/report-failure";
 import { MemberText } from "../item/member-text";
@@ -19,7 +19,7 @@ export function SpaceCard({ space }: { space: Space }): ReactNode {
   function asMember(access: Access, path: string): () => void {
     return () =>
       guard(access, () =>
-        space.joined ? router.navigate(path) : reportFailure(new Refusal("membership_required")),
+        space.joined ? goTo(path) : reportFailure(new Refusal("membership_required")),
       );
   }
 

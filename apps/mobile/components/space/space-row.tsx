@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useCached } from "../../hooks/data/use-entity";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { entities } from "../../runtime/entities";
 import { Card } from "../ui/card";
@@ -14,7 +14,7 @@ import { JoinButton } from "./join-button";
 export function SpaceRow({ id, described }: { id: string; described?: boolean }): ReactNode {
   const { t } = useTranslation();
   const space = useCached(entities.space, id);
-  const open = (): void => router.push(paths.space(id));
+  const open = (): void => goTo(paths.space(id));
   if (!space) return null;
 
   return (

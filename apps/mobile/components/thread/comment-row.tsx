@@ -1,11 +1,11 @@
 import type { Comment } from "@isego/contract";
 import { clsx } from "clsx";
-import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type PressableProps } from "react-native";
 import { useDeleteComment } from "../../hooks/threads/use-write-comment";
 import { nameOf } from "../../lib/describe";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { openSheet } from "../../stores/overlay-store";
 import { ItemBody } from "../item/item-body";
@@ -76,7 +76,7 @@ export const CommentRow = memo(function CommentRow({
           <View className="flex-row items-center">
             <Press
               disabled={!author}
-              onPress={() => author && router.push(paths.member(author.id))}
+              onPress={() => author && goTo(paths.member(author.id))}
               className="min-h-11 shrink flex-row items-center gap-2"
             >
               <Avatar member={author} size="small" />

@@ -10,7 +10,6 @@ import { useAddComment } from "../../hooks/threads/use-write-comment";
 import { useWriting, writingSchema } from "../../hooks/use-writing";
 import { nameOf } from "../../lib/describe";
 import { explain } from "../../lib/explain";
-import { showToast } from "../../stores/overlay-store";
 import { Counter } from "../form/counter";
 import { FieldError } from "../form/field-error";
 import { IconButton } from "../ui/icon-button";
@@ -22,6 +21,8 @@ const schema = z.object({
   writing: writingSchema(textRules.comment),
   target: z.object({ id: z.string(), name: z.string() }).nullable(),
 });
+
+export const commentDraftName = (postId: string): string => `comment/${postId}`;
 
 export interface ReplyBarHandle {
   replyTo(comment: Comment): void;
@@ -40,7 +41,7 @@ export function ReplyBar({ ref, postId, onSent }: Props): ReactNode {
   const input = useRef<TextInput>(null);
 
   const draft = useDraftForm({
-    name: `comment/${postId}`,
+    name: commentDraftName(postId),
     schema,
     blank: { writing: { text: "", mentions: [] }, target: null },
     isWorthKeeping: ({ writing }) => writing.text.trim() !== "",
@@ -70,12 +71,10 @@ export function ReplyBar({ ref, postId, onSent }: Props): ReactNode {
         idempotencyKey,
       }),
     (comment) => {
+      Keyboard.dismiss();
       onSent(comment);
-      if (comment.text === writing.text) return Keyboard.dismiss();
-      // An earlier try got through unheard. A comment can't be edited, so the new words stay here.
-      draft.form.reset({ writing: current, target });
-      showToast(t("thread.sentEarlier"));
     },
+    (comment, values) => comment.text === values.writing.text,
   );
 
   return (

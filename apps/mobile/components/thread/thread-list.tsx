@@ -68,7 +68,7 @@ export function ThreadList({ post, linkedId, highlightedId, onReply }: Props): R
   const authorId = post.author?.id;
   const renderRow = ({ item }: { item: ThreadRow }): ReactElement =>
     item.kind === "gap" ? (
-      <GapRow key={item.id} view={view} gap={item.gap} />
+      <GapRow key={item.id} view={view} rootId={item.rootId} size={item.size} />
     ) : (
       <CommentRow
         comment={item.comment}

@@ -23,7 +23,11 @@ const schema = z.object({
   writing: writingSchema(textRules.post),
   space: z.object({ id: z.string(), name: z.string() }).nullable(),
 });
-export type Composition = z.infer<typeof schema>;
+type Composition = z.infer<typeof schema>;
+
+function holds(post: Post, { writing, space }: Composition): boolean {
+  return post.text === writing.text && post.space?.id === space?.id;
+}
 
 interface Props {
   /** The post to edit. Without one, a new post is written. */
@@ -32,7 +36,7 @@ interface Props {
   space?: Post["space"];
   busy: boolean;
   /** Rejects if it wasn't sent, and the draft then stays. */
-  onSend(composition: Composition, idempotencyKey: string): Promise<unknown>;
+  onSend(composition: Composition, idempotencyKey: string): Promise<Post>;
   onSent(): void;
 }
 
@@ -46,7 +50,7 @@ export function Composer({ editing, space = null, busy, onSend, onSent }: Props)
   const draft = useDraftForm({
     name: editing ? `edit/${editing.id}` : "post",
     schema,
-    blank: { writing: original, space },
+    blank: { writing: original, space: editing?.space ?? space },
     isWorthKeeping: ({ writing }) => writing.text.trim() !== original.text,
   });
   const { control, setValue } = draft.form;
@@ -67,7 +71,7 @@ export function Composer({ editing, space = null, busy, onSend, onSent }: Props)
           label={t(editing ? "common.save" : "composer.post")}
           busy={busy}
           disabled={!online || writing.fault !== null || writing.text === original.text}
-          onPress={draft.submit(onSend, onSent)}
+          onPress={draft.submit(onSend, onSent, holds)}
         />
       }
       footer={

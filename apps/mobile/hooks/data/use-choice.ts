@@ -30,6 +30,7 @@ export function choiceHook<Thing extends { id: string }, Value>(
     if (!onlineManager.isOnline()) return reportFailure(new NoAnswer("offline"));
 
     const { api, queryClient, memberId } = runtime;
+    const queryKey = choice.kind.key(thing.id);
     const show = (shown: Value): void =>
       choice.kind.patch(queryClient, thing.id, (now) =>
         choice.current(now) === shown ? {} : choice.changes(now, shown),
@@ -37,7 +38,7 @@ export function choiceHook<Thing extends { id: string }, Value>(
 
     haptics.tap();
     // An answer that was asked for before the tap would undo it.
-    void queryClient.cancelQueries({ queryKey: choice.kind.key(thing.id) });
+    void queryClient.cancelQueries({ queryKey });
     show(value);
 
     const name = `${memberId} ${thing.id}`;
@@ -61,6 +62,12 @@ export function choiceHook<Thing extends { id: string }, Value>(
       choice.onStored?.(runtime, thing, confirmed);
     } catch (error) {
       reportFailure(error);
+      // The thing may be gone, or the choice may have been stored unheard.
+      void queryClient.prefetchQuery({
+        queryKey,
+        queryFn: () => choice.kind.fetch(api, thing.id),
+        staleTime: 0,
+      });
     } finally {
       show(confirmed);
       underWay.delete(name);

@@ -1,20 +1,27 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { randomUUID } from "expo-crypto";
+import { t } from "i18next";
 import { useEffect, useState } from "react";
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
+import { isSame } from "../../lib/is-same";
 import { useRuntime } from "../../providers/runtime-provider";
+import { showToast } from "../../stores/overlay-store";
 import { useIsMounted } from "../use-is-mounted";
 
 export type DraftStatus = "none" | "saved" | "failed";
 
-export interface DraftForm<Values extends FieldValues, Checked> {
+interface DraftForm<Values extends FieldValues, Checked> {
   form: UseFormReturn<Values, unknown, Checked>;
   status: DraftStatus;
-  /** Gives a button's action: check the form and send it. Only success discards the draft. */
+  /**
+   * Gives a button's action: check the form and send it. Only success discards the draft. A retry
+   * is answered with what the first try made, so `holds` tells whether that has these values.
+   */
   submit<Result>(
     send: (values: Checked, idempotencyKey: string) => Promise<Result>,
     onSent: (result: Result) => void,
+    holds?: (result: Result, values: Checked) => boolean,
   ): () => void;
   /** Empties the form and forgets the draft. */
   discard(): void;
@@ -34,54 +41,51 @@ export function useDraftForm<Values extends FieldValues, Checked>(
   options: Options<Values, Checked>,
 ): DraftForm<Values, Checked> {
   const { drafts } = useRuntime();
+  const isMounted = useIsMounted();
   const [{ name, schema, blank, isWorthKeeping }] = useState(options);
-  const [found] = useState(() => drafts.read<Values>(name));
-  const [idempotencyKey, setKey] = useState(() => found?.idempotencyKey ?? randomUUID());
-  const [status, setStatus] = useState<DraftStatus>(found ? "saved" : "none");
+  const [status, setStatus] = useState<DraftStatus>(drafts.read(name) ? "saved" : "none");
   const form = useForm<Values, unknown, Checked>({
     resolver: zodResolver(schema),
-    defaultValues: { ...blank, ...found?.values } as DefaultValues<Values>,
+    defaultValues: { ...blank, ...drafts.read<Values>(name)?.values } as DefaultValues<Values>,
   });
 
   useEffect(() => {
-    function keep(values: Values): void {
-      const worth = isWorthKeeping?.(values) ?? JSON.stringify(values) !== JSON.stringify(blank);
-      // The form goes on changing this object.
-      const saving = worth
-        ? drafts.write(name, { idempotencyKey, values: structuredClone(values) })
-        : drafts.discard(name);
-      saving.then(
+    function keep({ values }: { values: Values }): void {
+      const worth = isWorthKeeping?.(values) ?? !isSame(values, blank);
+      (worth ? drafts.write(name, values) : drafts.discard(name)).then(
         () => setStatus(worth ? "saved" : "none"),
         () => setStatus("failed"),
       );
     }
-    keep(form.getValues());
-    return form.subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) });
-  }, [form, drafts, name, blank, isWorthKeeping, idempotencyKey]);
+    return form.subscribe({ formState: { values: true }, callback: keep });
+  }, [form, drafts, name, blank, isWorthKeeping]);
 
-  const isMounted = useIsMounted();
-
-  function discard(): void {
-    form.reset(blank);
-    // Also when the screen was left while its form was being sent.
-    void drafts.discard(name);
-    setKey(randomUUID());
-  }
+  useEffect(
+    () => drafts.onClear((cleared) => cleared === name && form.reset(blank)),
+    [form, drafts, name, blank],
+  );
 
   return {
     form,
     status,
-    discard,
-    submit: (send, onSent) => () =>
-      void form.handleSubmit((values) =>
-        send(values, idempotencyKey).then(
-          (result) => {
-            discard();
-            if (isMounted()) onSent(result);
-          },
-          // The mutation has already told the member why.
-          () => undefined,
-        ),
-      )(),
+    discard: () => drafts.clear(name),
+    submit: (send, onSent, holds) => () =>
+      void form.handleSubmit(async (values) => {
+        const sent = drafts.read(name);
+        const [outcome] = await Promise.allSettled([
+          send(values, sent?.idempotencyKey ?? randomUUID()),
+        ]);
+        // The mutation has already told the member why.
+        if (outcome.status === "rejected") return;
+
+        const isHeld = holds?.(outcome.value, values) ?? true;
+        const latest = drafts.read(name);
+        if (isHeld && isSame(latest, sent)) drafts.clear(name);
+        // Words that were not sent stay, as a new draft.
+        else if (latest) void drafts.write(name, latest.values, randomUUID());
+
+        if (!isHeld) showToast(t("draft.sentEarlier"));
+        else if (isMounted()) onSent(outcome.value);
+      })(),
   };
 }

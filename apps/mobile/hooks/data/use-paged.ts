@@ -20,7 +20,8 @@ export interface Paged<Item> extends Loading {
   freshen?(): void;
 }
 
-const CHEAP_PAGES = 3;
+/** Up to this many pages are fetched again without being asked for. */
+export const CHEAP_PAGES = 3;
 
 export function usePaged<Item>(source: ListSource<Item>): Paged<Item> {
   const runtime = useRuntime();

@@ -1,15 +1,11 @@
 import type { Case, Input, Report, Verdict } from "@isego/contract";
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useMutation, useQuery, type UseMutationResult } from "@tanstack/react-query";
 import { withChanges, type Thread } from "../../lib/thread/thread";
 import { useRuntime } from "../../providers/runtime-provider";
 import { entities } from "../../runtime/entities";
 import { keys } from "../../runtime/keys";
-import { refresh } from "../../runtime/refresh";
+import { afterSummonsCheck, refresh } from "../../runtime/refresh";
+import { unlessGone, type Fetched } from "../data/use-entity";
 
 export function useSubmitReport(): UseMutationResult<Report, Error, Input<"createReport">> {
   const { api, queryClient } = useRuntime();
@@ -26,13 +22,15 @@ export function useSubmitReport(): UseMutationResult<Report, Error, Input<"creat
   });
 }
 
-export function useCase(id: string): UseQueryResult<Case> {
-  const { api } = useRuntime();
-  return useQuery({
-    queryKey: keys.cases("one", id),
-    queryFn: () => api.getCase({ id }),
-    staleTime: 0,
-  });
+export function useCase(id: string): Fetched<Case> {
+  const { api, queryClient } = useRuntime();
+  return unlessGone(
+    useQuery({
+      queryKey: keys.cases("one", id),
+      queryFn: () => afterSummonsCheck(queryClient, api.getCase({ id })),
+      staleTime: 0,
+    }),
+  );
 }
 
 /** Resolves once the case shows the locked vote. */

@@ -16,6 +16,8 @@ export function useBadges(): Badges {
     async queryFn() {
       const badges = await api.getBadges();
       const before = queryClient.getQueryData<Badges>(keys.badges) ?? badges;
+      // At once, since what is refreshed below may ask for the badges again.
+      queryClient.setQueryData(keys.badges, badges);
       if (badges.summons > before.summons) dropContent(queryClient);
       if (badges.notifications > before.notifications)
         refresh(queryClient, keys.notifications(), keys.cases(), keys.me);

@@ -2,6 +2,7 @@ import type { Notification } from "@isego/contract";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useCallback } from "react";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { useRuntime } from "../../providers/runtime-provider";
 import { keys } from "../../runtime/keys";
@@ -23,7 +24,7 @@ export function useOpenNotification(): (notification: Notification) => void {
       const subject = subjectOf(notification);
       // A tab lies under the open screens: go down to it rather than stack a second set of tabs.
       if (notification.case?.role === "reporter") router.dismissTo(subject);
-      else router.push(subject);
+      else goTo(subject);
 
       if (notification.readAt) return;
       api.markRead({ id: notification.id }).then(

@@ -5,9 +5,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useEffect } from "react";
 import type { PushPermission } from "../../device/device";
+import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { useRuntime } from "../../providers/runtime-provider";
 import { keys } from "../../runtime/keys";
@@ -57,8 +57,7 @@ export function usePushDelivery(): void {
   useEffect(
     () =>
       device.push.listen({
-        tap: (id) =>
-          void api.getNotification({ id }).then(open, () => router.navigate(paths.notifications)),
+        tap: (id) => void api.getNotification({ id }).then(open, () => goTo(paths.notifications)),
         arrival: () => refresh(queryClient, keys.badges),
       }),
     [api, device, queryClient, open],

@@ -14,7 +14,10 @@ export function usePublishPost(): UseMutationResult<Post, Error, Input<"createPo
     async mutationFn(draft) {
       const post = await api.createPost(draft);
       // An earlier try got through unheard, and the draft has changed since.
-      return post.text === draft.text ? post : api.editPost({ id: post.id, text: draft.text });
+      const canCatchUp = post.state === "visible" && post.space?.id === draft.spaceId;
+      return post.text !== draft.text && canCatchUp
+        ? api.editPost({ id: post.id, text: draft.text })
+        : post;
     },
     onSuccess(post) {
       entities.post.store(queryClient, [post]);

@@ -16,6 +16,8 @@ export const useSetJoined = choiceHook<Space, boolean>({
   onStored(runtime, space) {
     reshapeFeed(runtime);
     refresh(runtime.queryClient, lists.spaceMembers(space.id).key);
+    // Not at once, so that a Space that was left by mistake is still there to join.
+    void runtime.queryClient.invalidateQueries({ queryKey: keys.mySpaces, refetchType: "none" });
   },
 });
 

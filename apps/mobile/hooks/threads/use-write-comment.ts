@@ -1,5 +1,6 @@
 import type { Comment, Input } from "@isego/contract";
 import { useMutation, type QueryClient, type UseMutationResult } from "@tanstack/react-query";
+import { isRefusal } from "../../lib/explain";
 import { withNewComment, withoutComment, type Thread } from "../../lib/thread/thread";
 import { useRuntime } from "../../providers/runtime-provider";
 import { entities } from "../../runtime/entities";
@@ -26,6 +27,11 @@ export function useAddComment(): UseMutationResult<Comment, Error, Input<"create
     mutationFn: (draft) => api.createComment(draft),
     onSuccess: (comment) =>
       changeThread(queryClient, comment.postId, (thread) => withNewComment(thread, comment)),
+    // Show what has gone: the post, or the comment that this one answers.
+    onError(error, { id }) {
+      if (isRefusal(error, "not_found"))
+        refresh(queryClient, keys.thread(id), entities.post.key(id));
+    },
   });
 }
 

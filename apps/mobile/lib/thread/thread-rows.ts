@@ -3,18 +3,10 @@ import type { Thread } from "./thread";
 
 export type ThreadSort = "oldest" | "newest";
 
-/** The replies of one branch that are still on the server. */
-export interface Gap {
-  rootId: string;
-  /** How many rows of the branch come before the gap, and the last of them. */
-  position: number;
-  afterId: string | undefined;
-  size: number;
-}
-
 export type ThreadRow =
   | { kind: "comment"; id: string; comment: Comment; folded: boolean }
-  | { kind: "gap"; id: string; gap: Gap };
+  /** The replies of one branch that are still on the server. */
+  | { kind: "gap"; id: string; rootId: string; size: number };
 
 /** Lays a thread out in reading order, one row for each thing to draw. */
 export function threadRows(
@@ -46,16 +38,10 @@ export function threadRows(
       folded: foldedIds.has(comment.id),
     }));
 
-    const known = beneath(root);
-    const size = root.replyCount - known.length;
+    const size = root.replyCount - beneath(root).length;
     if (size > 0 && !foldedIds.has(root.id)) {
-      const paged = known.filter(isPaged);
-      const gap = { rootId: root.id, position: paged.length, afterId: paged.at(-1)?.id, size };
-      rows.splice(Math.max(0, shown.findLastIndex(isPaged)) + 1, 0, {
-        kind: "gap",
-        id: `gap/${root.id}`,
-        gap,
-      });
+      const afterPaged = Math.max(0, shown.findLastIndex(isPaged)) + 1;
+      rows.splice(afterPaged, 0, { kind: "gap", id: `gap/${root.id}`, rootId: root.id, size });
     }
     return rows;
   }

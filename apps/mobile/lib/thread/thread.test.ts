@@ -2,11 +2,11 @@ import type { Comment } from "@isego/contract";
 import { expect, it } from "vitest";
 import {
   emptyThread,
+  pagedBeneath,
   withEarly,
   withNewComment,
-  withNextPage,
   withoutComment,
-  withPaged,
+  withPage,
   type Thread,
 } from "./thread";
 import { threadRows } from "./thread-rows";
@@ -15,10 +15,12 @@ import { threadRows } from "./thread-rows";
 const comment = (id: string, replyCount = 0) =>
   ({ id, parentId: id.slice(0, -1) || null, text: id, replyCount }) as Comment;
 const threadOf = (items: Comment[], nextCursor: string | null = null) =>
-  withNextPage(emptyThread, { items, nextCursor });
+  withPage(emptyThread, null, { items, nextCursor });
 const shown = (thread: Thread, ...folded: string[]) =>
   threadRows(thread, "oldest", new Set(folded)).map((row) =>
-    row.kind === "gap" ? `${row.gap.size} after ${row.gap.afterId}` : row.comment.text,
+    row.kind === "gap"
+      ? `${row.size} after ${pagedBeneath(thread, row.rootId).at(-1)?.id}`
+      : row.comment.text,
   );
 
 it("keeps a new reply behind the gap until paging reaches it", () => {
@@ -27,14 +29,14 @@ it("keeps a new reply behind the gap until paging reaches it", () => {
     comment("a4"),
   );
   expect(shown(thread)).toEqual(["a", "a1", "2 after a1", "a4", "b"]);
-  expect(shown(withPaged(thread, [comment("a2"), comment("a3"), comment("a4")]))).toEqual([
-    "a",
-    "a1",
-    "a2",
-    "a3",
-    "a4",
-    "b",
-  ]);
+  expect(
+    shown(
+      withPage(thread, "a", {
+        items: [comment("a2"), comment("a3"), comment("a4")],
+        nextCursor: null,
+      }),
+    ),
+  ).toEqual(["a", "a1", "a2", "a3", "a4", "b"]);
 });
 
 it("counts a retried comment once", () => {
@@ -46,7 +48,7 @@ it("holds a linked branch at the top, then moves it to its place", () => {
   const thread = withEarly(threadOf([comment("a")], "more"), [comment("z", 1), comment("z1")]);
   expect(shown(thread)).toEqual(["z", "z1", "a"]);
   expect(
-    shown(withNextPage(thread, { items: [comment("z", 1), comment("z1")], nextCursor: null })),
+    shown(withPage(thread, null, { items: [comment("z", 1), comment("z1")], nextCursor: null })),
   ).toEqual(["a", "z", "z1"]);
 });
 

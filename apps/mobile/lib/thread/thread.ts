@@ -6,10 +6,12 @@ export interface Thread {
   paged: Comment[];
   /** Known ahead of their page, because a link led to them or they were just written. */
   early: Comment[];
+  /** Each page so far: the branch that it went on with, or null for top-level comments. */
+  reads: (string | null)[];
   nextCursor: string | null;
 }
 
-export const emptyThread: Thread = { paged: [], early: [], nextCursor: null };
+export const emptyThread: Thread = { paged: [], early: [], reads: [], nextCursor: null };
 
 function without(comments: Comment[], known: Comment[]): Comment[] {
   const ids = new Set(known.map(({ id }) => id));
@@ -33,16 +35,27 @@ function countUpFrom(thread: Thread, id: string | null, by: 1 | -1): Thread {
   return countUpFrom(counted, comment.parentId, by);
 }
 
-export function withPaged(thread: Thread, comments: Comment[]): Thread {
-  return {
-    ...thread,
-    paged: [...thread.paged, ...without(comments, thread.paged)],
-    early: without(thread.early, comments),
-  };
+/** The replies that paging has brought of one branch, in reading order. */
+export function pagedBeneath({ paged }: Thread, rootId: string): Comment[] {
+  const inBranch = new Set<string | null>([rootId]);
+  return paged.filter(({ id, parentId }) => inBranch.has(parentId) && inBranch.add(id));
 }
 
-export function withNextPage(thread: Thread, { items, nextCursor }: Page<Comment>): Thread {
-  return { ...withPaged(thread, items), nextCursor };
+export function withPage(
+  thread: Thread,
+  rootId: string | null,
+  { items, nextCursor }: Page<Comment>,
+): Thread {
+  const grown = {
+    paged: [...thread.paged, ...without(items, thread.paged)],
+    early: without(thread.early, items),
+    reads: [...thread.reads, rootId],
+    nextCursor: rootId ? thread.nextCursor : nextCursor,
+  };
+  // A branch may end short of its count, if others deleted replies meanwhile.
+  return rootId && !nextCursor
+    ? withChanges(grown, rootId, { replyCount: pagedBeneath(grown, rootId).length })
+    : grown;
 }
 
 export function withEarly(thread: Thread, comments: Comment[]): Thread {

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PagedList } from "../../../components/layout/paged-list";
@@ -9,6 +8,7 @@ import { EmptyState } from "../../../components/ui/empty-state";
 import { Segmented } from "../../../components/ui/segmented";
 import { useGuard, useMe } from "../../../hooks/account/use-me";
 import { usePaged } from "../../../hooks/data/use-paged";
+import { goTo } from "../../../lib/navigation";
 import { paths } from "../../../lib/paths";
 import { lists } from "../../../runtime/lists";
 
@@ -38,7 +38,7 @@ export default function Spaces(): ReactNode {
               look="quiet"
               icon={isCitizen ? "add" : "lock-outline"}
               label={t("space.create")}
-              onPress={() => guard("citizen", () => router.navigate(paths.newSpace))}
+              onPress={() => guard("citizen", () => goTo(paths.newSpace))}
             />
           </>
         }

@@ -11,7 +11,6 @@ import { Card } from "../../../components/ui/card";
 import { Notice } from "../../../components/ui/notice";
 import { useCase } from "../../../hooks/jury/use-cases";
 import { useRouteId } from "../../../hooks/use-route-id";
-import { isRefusal } from "../../../lib/explain";
 
 function ForJuror({ juryCase }: { juryCase: JurorCase }): ReactNode {
   const { t } = useTranslation();
@@ -43,8 +42,8 @@ function ForAuthor({ juryCase }: { juryCase: AuthorCase }): ReactNode {
 export default function CaseScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useCase(useRouteId());
-  // A juror who was replaced loses the case.
-  const juryCase = isRefusal(query.error, "not_found") ? undefined : query.data;
+
+  const juryCase = query.data;
 
   return (
     <Screen title={t(juryCase?.role === "author" ? "jury.myCase" : "jury.review")}>

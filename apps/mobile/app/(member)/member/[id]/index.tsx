@@ -1,5 +1,4 @@
 import type { Profile } from "@isego/contract";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,7 +11,7 @@ import { SheetMenuRow } from "../../../../components/ui/menu-row";
 import { useMe } from "../../../../hooks/account/use-me";
 import { useFetched } from "../../../../hooks/data/use-entity";
 import { useRouteId } from "../../../../hooks/use-route-id";
-import { isRefusal } from "../../../../lib/explain";
+import { goTo } from "../../../../lib/navigation";
 import { paths } from "../../../../lib/paths";
 import { entities } from "../../../../runtime/entities";
 import { openSheet } from "../../../../stores/overlay-store";
@@ -26,7 +25,7 @@ function MemberMenu({ member }: { member: Profile }): ReactNode {
         icon="outlined-flag"
         danger
         label={t("report.action")}
-        onPress={() => router.navigate(paths.memberPage(member.id, "report"))}
+        onPress={() => goTo(paths.memberPage(member.id, "report"))}
       />
     </View>
   );
@@ -36,7 +35,7 @@ export default function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const id = useRouteId();
   const query = useFetched(entities.profile, id);
-  const member = isRefusal(query.error, "not_found") ? undefined : query.data;
+  const member = query.data;
 
   return (
     <Screen
@@ -46,7 +45,7 @@ export default function ProfileScreen(): ReactNode {
           <IconButton
             icon="settings"
             label={t("settings.title")}
-            onPress={() => router.navigate(paths.settings)}
+            onPress={() => goTo(paths.settings)}
           />
         ) : (
           member && (

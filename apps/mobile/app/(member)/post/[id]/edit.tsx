@@ -6,7 +6,7 @@ import { Composer } from "../../../../components/writing/composer";
 import { useFetched } from "../../../../hooks/data/use-entity";
 import { useEditPost } from "../../../../hooks/posts/use-write-post";
 import { useRouteId } from "../../../../hooks/use-route-id";
-import { goBack } from "../../../../lib/paths";
+import { goBack } from "../../../../lib/navigation";
 import { entities } from "../../../../runtime/entities";
 
 export default function EditPost(): ReactNode {

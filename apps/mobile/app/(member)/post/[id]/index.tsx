@@ -4,13 +4,17 @@ import { useCallback, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PendingBody } from "../../../../components/layout/not-loaded";
 import { Screen } from "../../../../components/layout/screen";
-import { ReplyBar, type ReplyBarHandle } from "../../../../components/thread/reply-bar";
+import {
+  commentDraftName,
+  ReplyBar,
+  type ReplyBarHandle,
+} from "../../../../components/thread/reply-bar";
 import { ThreadList } from "../../../../components/thread/thread-list";
 import { IconButton } from "../../../../components/ui/icon-button";
 import { useFetched } from "../../../../hooks/data/use-entity";
 import { useSharePost } from "../../../../hooks/posts/use-write-post";
 import { useRouteId } from "../../../../hooks/use-route-id";
-import { isRefusal } from "../../../../lib/explain";
+import { useRuntime } from "../../../../providers/runtime-provider";
 import { entities } from "../../../../runtime/entities";
 
 export default function PostScreen(): ReactNode {
@@ -23,9 +27,11 @@ export default function PostScreen(): ReactNode {
   const replyBar = useRef<ReplyBarHandle>(null);
   const reply = useCallback((comment: Comment) => replyBar.current?.replyTo(comment), []);
 
-  // What a list cached may have been deleted since.
-  const post = isRefusal(query.error, "not_found") ? undefined : query.data;
+  const post = query.data;
   const isLive = post?.state === "visible" || post?.state === "under_review";
+
+  // Words that were typed stay within reach when their post goes.
+  const hasDraft = useRuntime().drafts.read(commentDraftName(id)) !== undefined;
 
   return (
     <Screen
@@ -33,7 +39,7 @@ export default function PostScreen(): ReactNode {
       title={t("post.title")}
       end={isLive && <IconButton icon="share" label={t("post.share")} onPress={() => share(id)} />}
       footer={
-        isLive && (
+        (isLive || hasDraft) && (
           <ReplyBar ref={replyBar} postId={id} onSent={(comment) => setSentId(comment.id)} />
         )
       }

@@ -9,7 +9,7 @@ import { useDraftForm } from "../../../../hooks/data/use-draft-form";
 import { useFetched } from "../../../../hooks/data/use-entity";
 import { useEditSpace } from "../../../../hooks/spaces/use-space-actions";
 import { useRouteId } from "../../../../hooks/use-route-id";
-import { goBack } from "../../../../lib/paths";
+import { goBack } from "../../../../lib/navigation";
 import { entities } from "../../../../runtime/entities";
 
 function DescriptionForm({ space: { id, description } }: { space: Space }): ReactNode {

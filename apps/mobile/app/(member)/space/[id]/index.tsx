@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PendingBody } from "../../../../components/layout/not-loaded";
@@ -8,6 +7,7 @@ import { IconButton } from "../../../../components/ui/icon-button";
 import { useGuard, useMe } from "../../../../hooks/account/use-me";
 import { useFetched } from "../../../../hooks/data/use-entity";
 import { useRouteId } from "../../../../hooks/use-route-id";
+import { goTo } from "../../../../lib/navigation";
 import { paths } from "../../../../lib/paths";
 import { entities } from "../../../../runtime/entities";
 
@@ -26,9 +26,7 @@ export default function SpaceScreen(): ReactNode {
           <IconButton
             icon="edit"
             label={t("space.edit")}
-            onPress={() =>
-              guard("goodStanding", () => router.navigate(paths.spacePage(id, "edit")))
-            }
+            onPress={() => guard("goodStanding", () => goTo(paths.spacePage(id, "edit")))}
           />
         )
       }

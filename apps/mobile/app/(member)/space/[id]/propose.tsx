@@ -15,6 +15,7 @@ import { Text } from "../../../../components/ui/text";
 import { useDraftForm } from "../../../../hooks/data/use-draft-form";
 import { useCreateProposal } from "../../../../hooks/spaces/use-space-actions";
 import { useRouteId } from "../../../../hooks/use-route-id";
+import { isSame } from "../../../../lib/is-same";
 import { paths } from "../../../../lib/paths";
 import { serverNow } from "../../../../stores/clock-store";
 import { openSheet } from "../../../../stores/overlay-store";
@@ -43,6 +44,8 @@ export default function Propose(): ReactNode {
         closesAt: addHours(serverNow(), days * 24).toISOString(),
       }),
     (proposal) => router.replace(paths.proposal(proposal.id)),
+    (made, { title, body, options }) =>
+      isSame([made.title, made.body, made.options], [title, body, options]),
   );
 
   return (
