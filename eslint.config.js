@@ -120,7 +120,7 @@ export default defineConfig(
               "endLine",
             ],
           },
-          callees: { exclude: ["t", "formatDate", "explain"] },
+          callees: { exclude: ["t", "formatDate", "explain(Field)?"] },
           // Signs, and identifiers such as a tone's name.
           words: { exclude: [/^\P{L}*$/u, /^[a-z]+(-[a-z0-9]+)+$/] },
         },

@@ -111,6 +111,10 @@ test("a purchase that never reached the server is sent at the next start", async
   await phone.page.reload();
   await phone.sees("You are a Citizen");
 
+  await phone.tap("Back");
+  await openSettings(phone);
+  await phone.tap("Buy Lifetime");
+  await phone.sees("$99.99 once");
   await phone.tap("Buy Lifetime");
   await phone.sees("Cancel your yearly renewal");
 });

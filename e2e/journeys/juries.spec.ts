@@ -48,6 +48,7 @@ test("three reports, a statement and a jury's vote end in a hidden post", async 
   await authors.field("Your statement").fill("I was angry.");
   await authors.seesNo(/Calls the neighbours/);
   await authors.tap("Send statement");
+  await authors.tap("Confirm");
   await authors.sees("The jury has your statement");
 
   await jurors.tab(/^Jury/).click();

@@ -71,7 +71,6 @@ test("a post that was deleted meanwhile leaves the cached Feed", async ({ server
   const { id } = await mara.createPost({ text: "This goes." });
   const phone = await open(noor);
   await phone.sees("This goes.");
-
   await mara.deletePost({ id });
   await phone.page.reload();
   await phone.sees("This stays.");

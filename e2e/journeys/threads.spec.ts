@@ -1,6 +1,6 @@
 import type { TestServer } from "@isego/dev/testing/test-server";
 import { expect, test } from "./support/fixtures";
-import { loseNextAnswer, neighbours } from "./support/steps";
+import { loseNextAnswer, neighbours, returnToApp } from "./support/steps";
 
 async function conversation(server: TestServer) {
   const { noor, mara } = await neighbours(server);

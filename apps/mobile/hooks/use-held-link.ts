@@ -1,6 +1,6 @@
 import { useLinkingURL } from "expo-linking";
+import { router } from "expo-router";
 import { useEffect } from "react";
-import { goTo } from "../lib/navigation";
 import { paths } from "../lib/paths";
 
 const POST_LINK = /\/post\/([\w-]+)(?![\w/-])(?:\?comment=([\w-]+))?/;
@@ -14,7 +14,8 @@ function noteLink(url: string | null, isWayOpen: boolean): void {
 
   link.held = false;
   const [, postId = "", commentId] = POST_LINK.exec(link.url) ?? [];
-  goTo(paths.post(postId, commentId));
+  // Not a push: the router opens the post itself if only the account was still loading.
+  router.navigate(paths.post(postId, commentId));
 }
 
 /** A link to a post that comes while the way is barred is opened once sign-in and oath are done. */

@@ -10,6 +10,8 @@ export const de: Translations = {
     save: "Speichern",
     retry: "Erneut versuchen",
     showMore: "Mehr zeigen",
+    showLess: "Weniger zeigen",
+    confirm: "Bestätigen",
     loading: "Wird geladen",
     offline: "Offline",
   },
@@ -48,7 +50,6 @@ export const de: Translations = {
     name: "Anzeigename",
     signature: "Unterschreibe mit Namen",
     swear: "Ich schwöre",
-    confirm: "Weiter",
   },
   feed: {
     empty: "Folge Mitgliedern oder tritt einem Raum bei",
@@ -210,7 +211,7 @@ export const de: Translations = {
     blockHint:
       "Die Beiträge dieses Mitglieds verschwinden aus deinen Listen. Ihr könnt einander nicht mehr folgen, antworten, erwähnen oder aufeinander reagieren. Es kann weiter lesen, was du schreibst, und für andere ändert sich nichts.",
     muted: {
-      title: "Stumme Mitglieder",
+      title: "Stummgeschaltet",
       state: "Von dir stummgeschaltet",
       empty: "Niemand ist stummgeschaltet",
       hint: "Stummschalten nimmt ein Mitglied aus deinen Listen und Mitteilungen. Es merkt nichts davon.",
@@ -229,7 +230,6 @@ export const de: Translations = {
     article: "Artikel der Charta",
     chooseArticle: "Wähle den Artikel, gegen den verstoßen wurde.",
     note: "Was ist passiert?",
-    notePlaceholder: "Ein paar Worte für die Jury",
     anonymous: "Die Jury liest deine Notiz, sieht aber nie deinen Namen. Nenne ihn nicht selbst.",
     submit: "Meldung senden",
     sent: "Gesendet; vielleicht wird eine Jury ausgelost",
@@ -242,12 +242,12 @@ export const de: Translations = {
       "Du kannst dieses Mitglied trotzdem in seinem Profil stummschalten oder blockieren.",
   },
   jury: {
-    tabWithSummons_one: "Jury, {{count}} Ladung",
-    tabWithSummons_other: "Jury, {{count}} Ladungen",
+    tabWithSummons_one: "Jury, {{count}} Vorladung",
+    tabWithSummons_other: "Jury, {{count}} Vorladungen",
     lists: {
       summons: {
-        title: "Ladungen",
-        empty: "Keine Ladungen",
+        title: "Vorladung",
+        empty: "Keine Vorladungen",
         hint: "Fällt das Los auf dich, erscheint der Fall hier.",
       },
       reports: {
@@ -338,6 +338,8 @@ export const de: Translations = {
     },
   },
   statement: {
+    confirmTitle: "Stellungnahme senden?",
+    confirmHint: "Du hast nur eine, und sie lässt sich nicht ändern.",
     invite: "Du kannst Stellung nehmen",
     hint: "Du kannst bis zum Ende der Frist einmal Stellung nehmen. Ändern lässt sich das nicht, und die Jury kann jederzeit abstimmen. Warte also nicht lange.",
     yours: "Deine Stellungnahme",
@@ -400,6 +402,7 @@ export const de: Translations = {
     addOption: "Option hinzufügen",
     removeOption: "Option {{n}} entfernen",
     duration: "Dauer der Abstimmung",
+    oneHour: "1 Stunde",
     days_one: "{{count}} Tag",
     days_other: "{{count}} Tage",
     final: "Ein veröffentlichter Antrag lässt sich nicht mehr bearbeiten.",
@@ -428,7 +431,7 @@ export const de: Translations = {
     unread: "Ungelesen",
     markAllRead: "Alle als gelesen markieren",
     empty: "Nichts Neues",
-    emptyHint: "Antworten, Erwähnungen, neue Follower, Ladungen und Ergebnisse erscheinen hier.",
+    emptyHint: "Antworten, Erwähnungen, neue Follower, Vorladungen und Ergebnisse erscheinen hier.",
     kinds: {
       reply: "{{name}} hat dir geantwortet",
       mention: "{{name}} hat dich erwähnt",
@@ -444,7 +447,6 @@ export const de: Translations = {
     },
   },
   push: {
-    offerTitle: "Erfahre von Antworten und Ladungen",
     offerHint: "Hinweise zeigen nie einen Namen oder jemandes Worte.",
     allow: "Hinweise einschalten",
     off: "Dieses Handy erlaubt keine Hinweise von Isego. In der App siehst du trotzdem alles.",
@@ -452,7 +454,7 @@ export const de: Translations = {
       replies: "Antworten",
       mentions: "Erwähnungen",
       follows: "Neue Follower",
-      summons: "Ladungen in eine Jury",
+      summons: "Vorladungen in eine Jury",
       cases: "Fälle und Urteile",
       proposals: "Ergebnisse von Anträgen",
     },
@@ -474,7 +476,7 @@ export const de: Translations = {
       buy: "Jahresabo kaufen",
     },
     lifetime: {
-      name: "Lebenszeit",
+      name: "Lebenslang",
       price: "{{price}} einmalig",
       terms: "Eine Zahlung. Nichts verlängert sich, nichts läuft ab.",
       buy: "Auf Lebenszeit kaufen",

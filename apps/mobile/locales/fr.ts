@@ -11,6 +11,8 @@ export const fr: WithMany<Translations> = {
     save: "Enregistrer",
     retry: "Réessayer",
     showMore: "Voir plus",
+    showLess: "Voir moins",
+    confirm: "Confirmer",
     loading: "Chargement",
     offline: "Hors ligne",
   },
@@ -49,7 +51,6 @@ export const fr: WithMany<Translations> = {
     name: "Nom affiché",
     signature: "Signez de votre nom",
     swear: "Je le jure",
-    confirm: "Confirmer",
   },
   feed: {
     empty: "Suivez des membres ou rejoignez un Espace",
@@ -238,7 +239,6 @@ export const fr: WithMany<Translations> = {
     article: "Article de la charte",
     chooseArticle: "Choisissez l’article enfreint.",
     note: "Que s’est-il passé ?",
-    notePlaceholder: "Quelques mots pour le jury",
     anonymous: "Les jurés lisent votre note, mais ne voient jamais votre nom. Ne vous nommez pas.",
     submit: "Envoyer le signalement",
     sent: "Envoyé ; un jury pourra être tiré au sort",
@@ -342,6 +342,8 @@ export const fr: WithMany<Translations> = {
     },
   },
   statement: {
+    confirmTitle: "Envoyer votre déclaration ?",
+    confirmHint: "Vous n’en avez qu’une, et elle ne peut pas être modifiée.",
     invite: "Vous pouvez faire une déclaration",
     hint: "Vous pouvez adresser une seule déclaration au jury, jusqu’à l’échéance. Elle n’est pas modifiable, et les jurés peuvent voter à tout moment : ne tardez pas.",
     yours: "Votre déclaration",
@@ -384,7 +386,7 @@ export const fr: WithMany<Translations> = {
         hint: "Tout membre de cet Espace peut écrire la première.",
       },
       proposals: {
-        title: "Votes",
+        title: "Propositions",
         empty: "Pas encore de Proposition",
         hint: "Les Citoyens de cet Espace peuvent soumettre une question au vote.",
       },
@@ -405,6 +407,7 @@ export const fr: WithMany<Translations> = {
     addOption: "Ajouter une option",
     removeOption: "Retirer l’option {{n}}",
     duration: "Durée du vote",
+    oneHour: "1 heure",
     days_one: "{{count}} jour",
     days_many: "{{count}} de jours",
     days_other: "{{count}} jours",
@@ -452,7 +455,6 @@ export const fr: WithMany<Translations> = {
     },
   },
   push: {
-    offerTitle: "Ne manquez ni réponse ni convocation",
     offerHint: "Les alertes ne montrent jamais un nom ni le texte de quiconque.",
     allow: "Activer les alertes",
     off: "Ce téléphone n’autorise pas les alertes d’Isego. Tout reste visible dans l’application.",

@@ -21,8 +21,8 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: "always" },
     },
   });
-  // These are needed even after nothing on screen has read them for a long while.
+  // A list may hold the id of something that has long been off screen.
   client.setQueryDefaults(keys.entities(), { gcTime: Infinity });
-  client.setQueryDefaults(keys.feedPlace, { gcTime: Infinity });
+
   return client;
 }

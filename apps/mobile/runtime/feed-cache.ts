@@ -24,16 +24,15 @@ export function showFeedTop(client: QueryClient, top: Page<string>): void {
 }
 
 /** The same, taking the reader up to it from wherever they are. */
-export function jumpToFeedTop(client: QueryClient, top: Page<string>): void {
-  showFeedTop(client, top);
-  client.setQueryData(keys.feedPlace, null);
-  client.setQueryData<number>(keys.feedJumps, (jumps = 0) => jumps + 1);
+export function jumpToFeedTop({ queryClient, feedView }: Runtime, top: Page<string>): void {
+  showFeedTop(queryClient, top);
+  feedView.setState(({ jumps }) => ({ placeId: null, jumps: jumps + 1 }));
 }
 
 /** After a follow, join, mute or block. A reader who has scrolled down keeps their place. */
 export function reshapeFeed(runtime: Runtime): void {
-  const { queryClient } = runtime;
-  const isAtTop = (): boolean => !queryClient.getQueryData(keys.feedPlace);
+  const { queryClient, feedView } = runtime;
+  const isAtTop = (): boolean => feedView.getState().placeId === null;
   const inPlace = (): void => refresh(queryClient, keys.feed, keys.feedTop);
   if (!isAtTop()) return inPlace();
   fetchFeedTop(runtime).then(

@@ -18,9 +18,6 @@ export const keys = {
 
   feed: ["posts", "feed"],
   feedTop: ["posts", "feed top"],
-  /** The id of the post that the member is reading, or null at the top. */
-  feedPlace: ["feed place"],
-  feedJumps: ["feed jumps"],
   discover: ["posts", "discover"],
   mySpaces: ["spaces", "mine"],
   allSpaces: ["spaces", "all"],

@@ -23,7 +23,7 @@ export function refreshContent(client: QueryClient): void {
 /** On a summons: the phone may hold the text on trial, beside its author's name. */
 export function dropContent(client: QueryClient): void {
   closeSheet();
-  client.setQueryData(keys.feedPlace, null);
+
   for (const queryKey of [keys.entities("post"), ...contentKeys])
     void client.resetQueries({ queryKey });
 }

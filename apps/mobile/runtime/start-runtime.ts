@@ -3,6 +3,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import type { Device } from "../device/device";
 import { explain, isRefusal } from "../lib/explain";
 import { loadDraftStore, type DraftStore } from "../stores/draft-store";
+import { createFeedViewStore, type FeedViewStore } from "../stores/feed-view-store";
 import { showToast, useOverlays } from "../stores/overlay-store";
 import { createApi } from "./create-api";
 import { createQueryClient } from "./create-query-client";
@@ -18,6 +19,7 @@ export interface Runtime {
   api: ApiClient;
   queryClient: QueryClient;
   drafts: DraftStore;
+  feedView: FeedViewStore;
   startSession(token: string): Promise<void>;
   endSession(): Promise<void>;
   /** Stops writing to the phone. The session goes on. */
@@ -31,9 +33,10 @@ export async function startRuntime(
   handOver: (next: Runtime) => void,
 ): Promise<Runtime> {
   const queryClient = createQueryClient();
+  const feedView = createFeedViewStore();
   const [drafts, offlineCache] = await Promise.all([
     loadDraftStore(session?.memberId ?? "nobody"),
-    session && openOfflineCache(queryClient, session.memberId),
+    session && openOfflineCache(queryClient, feedView, session.memberId),
   ]);
 
   async function startSession(token: string): Promise<void> {
@@ -72,6 +75,7 @@ export async function startRuntime(
     api,
     queryClient,
     drafts,
+    feedView,
     startSession,
     endSession,
     close: () => offlineCache?.close(),

@@ -7,7 +7,6 @@ type Role = Parameters<Page["getByRole"]>[0];
 /** Finds things as a member would: by role and by the words on them. */
 function controlsIn(scope: Page | Locator) {
   const byRole = (role: Role) => (name: Name) => scope.getByRole(role, { name, exact: true });
-
   return {
     button: byRole("button"),
     tab: byRole("tab"),

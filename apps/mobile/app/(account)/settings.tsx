@@ -39,6 +39,7 @@ export default function Settings(): ReactNode {
             <MenuRow
               icon="workspace-premium"
               label={t(citizenSource === "none" ? "upgrade.action" : "upgrade.lifetime.buy")}
+              leadsOn
               onPress={() => goTo(paths.upgrade)}
             />
           )}
@@ -62,12 +63,14 @@ export default function Settings(): ReactNode {
           <MenuRow
             icon="menu-book"
             label={t("settings.readCharter")}
+            leadsOn
             onPress={() => goTo(paths.charter)}
           />
           {!oathRequired && (
             <MenuRow
               icon="volume-off"
               label={t("silence.muted.title")}
+              leadsOn
               onPress={() => goTo(paths.silenced("muted"))}
             />
           )}
@@ -75,6 +78,7 @@ export default function Settings(): ReactNode {
             <MenuRow
               icon="block"
               label={t("silence.blocked.title")}
+              leadsOn
               onPress={() => goTo(paths.silenced("blocked"))}
             />
           )}

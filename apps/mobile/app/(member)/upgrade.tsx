@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Offers } from "../../components/billing/offers";
@@ -12,6 +12,7 @@ import { Text } from "../../components/ui/text";
 import { useMe } from "../../hooks/account/use-me";
 import { useRestore } from "../../hooks/billing/use-purchases";
 import { useOpenHostedPage } from "../../hooks/use-hosted-page";
+import { goBack } from "../../lib/navigation";
 
 const benefits = [
   { name: "organise", icon: "groups" },
@@ -22,6 +23,7 @@ const benefits = [
 export default function Upgrade(): ReactNode {
   const { t } = useTranslation();
   const isCitizen = useMe().tier === "citizen";
+  const [cameAsVisitor] = useState(!isCitizen);
   const restore = useRestore();
   const openPage = useOpenHostedPage();
 
@@ -46,7 +48,11 @@ export default function Upgrade(): ReactNode {
             />
           ))}
         </View>
-        <Offers />
+        {isCitizen && cameAsVisitor ? (
+          <Button label={t("common.done")} onPress={goBack} />
+        ) : (
+          <Offers />
+        )}
         <View className="flex-row flex-wrap justify-center">
           <View className="w-full">
             <Button

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import mark from "../../assets/mark.png";
 import { Screen } from "../../components/layout/screen";
 import { ScrollBody } from "../../components/layout/scroll-body";
@@ -23,6 +24,7 @@ const promises = [
 
 export default function Welcome(): ReactNode {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
   const locale = useLocale();
   return (
     <Screen
@@ -37,7 +39,7 @@ export default function Welcome(): ReactNode {
       }
     >
       <ScrollBody>
-        <View className="grow gap-6 px-2 py-8">
+        <View className="grow gap-6 px-2 pt-6">
           <View className="flex-row items-center gap-3">
             <Image aria-hidden source={mark} style={{ width: 64, height: 64 }} />
             <Text role="heading" variant="wordmark" maxFontSizeMultiplier={1.3}>
@@ -58,15 +60,15 @@ export default function Welcome(): ReactNode {
             ))}
           </View>
         </View>
-        <View className="gap-3 px-2 pb-4">
-          <Button label={t("welcome.signUp")} onPress={() => goTo(paths.signIn("signUp"))} />
-          <Button
-            look="quiet"
-            label={t("welcome.signIn")}
-            onPress={() => goTo(paths.signIn("signIn"))}
-          />
-        </View>
       </ScrollBody>
+      <View className="gap-3 px-6 pb-6 pt-3" style={{ marginBottom: bottom }}>
+        <Button label={t("welcome.signUp")} onPress={() => goTo(paths.signIn("signUp"))} />
+        <Button
+          look="quiet"
+          label={t("welcome.signIn")}
+          onPress={() => goTo(paths.signIn("signIn"))}
+        />
+      </View>
     </Screen>
   );
 }

@@ -49,7 +49,7 @@ export function OathForm({ charter, hasRead }: { charter: Charter; hasRead: bool
         </View>
         <View className="grow">
           <Button
-            label={t("oath.confirm")}
+            label={t("common.confirm")}
             busy={swear.isPending}
             disabled={!(ticked && maySwear)}
             onPress={() => swear.mutate({ charterVersionId: charter.id, signedName })}

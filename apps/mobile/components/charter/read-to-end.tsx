@@ -16,6 +16,7 @@ export function ReadToEnd({ onEnd, children }: { onEnd(): void; children: ReactN
   return (
     <ScrollView
       tabIndex={0}
+      keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onLayout={({ nativeEvent }) => measure({ view: nativeEvent.layout.height })}
       onContentSizeChange={(_width, content) => measure({ content })}

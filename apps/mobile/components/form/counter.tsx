@@ -8,7 +8,7 @@ export function Counter({ length, max }: { length: number; max: number }): React
     <Text
       variant={length > max ? "captionStrong" : "caption"}
       tone={length > max ? "danger" : "ink-faint"}
-      className="ms-auto"
+      className="ms-auto shrink-0"
     >
       {t("field.counter", { length, max })}
     </Text>

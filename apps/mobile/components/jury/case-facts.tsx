@@ -9,6 +9,7 @@ import { Markdown } from "../ui/markdown";
 import { CaseHeading } from "./case-heading";
 import { CaseSteps } from "./case-steps";
 import { CaseStory } from "./case-story";
+import { SuspensionNotice } from "./suspension-notice";
 
 export function Quotes({ title, texts }: { title: string; texts: string[] }): ReactNode {
   if (texts.length === 0) return null;
@@ -24,7 +25,13 @@ export function Quotes({ title, texts }: { title: string; texts: string[] }): Re
 }
 
 /** What author and jurors both see: where the case stands, the text on trial, and the article. */
-export function CaseFacts({ juryCase }: { juryCase: Case }): ReactNode {
+export function CaseFacts({
+  juryCase,
+  children,
+}: {
+  juryCase: Case;
+  children: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const { article, versions } = juryCase;
   return (
@@ -33,6 +40,7 @@ export function CaseFacts({ juryCase }: { juryCase: Case }): ReactNode {
         <CaseHeading article={article} stage={juryCase.state} deadline={juryCase.deadline} />
         <CaseSteps stage={juryCase.state} hasJury={juryCase.deadline !== null} />
         <CaseStory stage={juryCase.state} progress={juryCase} />
+        {juryCase.role === "author" && juryCase.verdict === "suspend7" && <SuspensionNotice />}
       </Card>
       {juryCase.role === "juror" && (
         <Quotes
@@ -42,6 +50,7 @@ export function CaseFacts({ juryCase }: { juryCase: Case }): ReactNode {
       )}
       <Quotes title={t(`jury.reported.${juryCase.targetType}`)} texts={versions.slice(0, 1)} />
       <Quotes title={t("post.history")} texts={versions.slice(1)} />
+      {children}
       <Card title={t("jury.article", { name: articleName(article) })}>
         <Markdown source={article.body} variant="small" />
       </Card>

@@ -5,6 +5,7 @@ import { useDraftForm } from "../../hooks/data/use-draft-form";
 import { useGiveStatement } from "../../hooks/jury/use-cases";
 import { showToast } from "../../stores/overlay-store";
 import { TextField } from "../form/text-field";
+import { askToConfirm } from "../overlay/confirm";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { Notice } from "../ui/notice";
@@ -18,6 +19,20 @@ export function StatementForm({ caseId }: { caseId: string }): ReactNode {
     schema: routes.giveStatement.body,
     blank: { text: "" },
   });
+
+  const send = draft.submit(
+    ({ text }) => give.mutateAsync({ id: caseId, text }),
+    () => showToast(t("statement.sent")),
+  );
+
+  function confirm(): void {
+    askToConfirm({
+      title: t("statement.confirmTitle"),
+      hint: t("statement.confirmHint"),
+      action: t("common.confirm"),
+      onConfirm: send,
+    });
+  }
 
   return (
     <Card>
@@ -34,10 +49,7 @@ export function StatementForm({ caseId }: { caseId: string }): ReactNode {
       <Button
         label={t("statement.send")}
         busy={give.isPending}
-        onPress={draft.submit(
-          ({ text }) => give.mutateAsync({ id: caseId, text }),
-          () => showToast(t("statement.sent")),
-        )}
+        onPress={() => void draft.form.handleSubmit(confirm)()}
       />
     </Card>
   );

@@ -17,6 +17,7 @@ function DeletionBanner({ deletion }: { deletion: Deletion }): ReactNode {
     <View className="mb-2 bg-raised py-1">
       <View className="w-full max-w-column self-center ps-4">
         <Notice
+          pinned
           icon="auto-delete"
           tone="danger"
           message={t("deletion.banner", { date: formatDate(deletion.completesAt, "date") })}
@@ -45,7 +46,7 @@ export function Banners(): ReactNode {
     <>
       {!online && (
         <View role="alert" aria-live="polite" className="mb-2 items-center bg-raised py-2">
-          <Notice icon="cloud-off" tone="caution" message={t("common.offline")} />
+          <Notice pinned icon="cloud-off" tone="caution" message={t("common.offline")} />
         </View>
       )}
       {deletion && <DeletionBanner deletion={deletion} />}

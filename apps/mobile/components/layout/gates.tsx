@@ -6,11 +6,17 @@ import { MeContext, useMeQuery } from "../../hooks/account/use-me";
 import { usePurchaseDelivery } from "../../hooks/billing/use-purchases";
 import { usePushDelivery } from "../../hooks/notifications/use-push";
 import { useHeldLink } from "../../hooks/use-held-link";
+import { useArrivals } from "../../lib/navigation";
 import { useRuntime } from "../../providers/runtime-provider";
 import { SheetHost } from "../overlay/sheet-host";
 import { stackOptions } from "./covering";
 import { PendingBody } from "./not-loaded";
 import { Screen } from "./screen";
+
+function Chores(): null {
+  useArrivals();
+  return null;
+}
 
 function AccountChores(): null {
   useLocaleOnServer();
@@ -56,6 +62,7 @@ export function Gates(): ReactNode {
           </Stack.Protected>
         </Stack>
       </SheetHost>
+      <Chores />
       {me && <AccountChores />}
       {sworn && <MemberChores />}
     </MeContext>

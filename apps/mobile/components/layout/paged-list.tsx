@@ -9,7 +9,7 @@ import { useOnReturn } from "../../hooks/use-on-return";
 import { ListEnd } from "./list-end";
 import { NotLoaded } from "./not-loaded";
 
-type ListItem = string | { id: string } | { createdAt: string };
+export type ListItem = string | { id: string } | { createdAt: string };
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
@@ -55,7 +55,7 @@ export function PagedList<Item extends ListItem>({
   const [atTop, setAtTop] = useState(!props.initialScrollIndex);
   const pull = usePull(list);
   useScrollToTop(ref);
-  useOnReturn(() => list.freshen?.());
+  useOnReturn(() => list.refetchIfCheap?.());
 
   return (
     <FlashList

@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useGuard } from "../../hooks/account/use-me";
+import { useGuard } from "../../hooks/account/use-guard";
 import { useBadges } from "../../hooks/notifications/use-badges";
 import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";

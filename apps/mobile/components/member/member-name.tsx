@@ -16,11 +16,11 @@ export function MemberName({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row flex-wrap items-center gap-x-2">
       <Text
         variant="bodyStrong"
         tone={member ? "ink" : "ink-faint"}
-        numberOfLines={1}
+        numberOfLines={2}
         onPress={onPress}
         className="shrink"
       >

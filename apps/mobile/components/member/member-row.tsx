@@ -5,6 +5,7 @@ import { useCached } from "../../hooks/data/use-entity";
 import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { entities } from "../../runtime/entities";
+import { ActionRow } from "../ui/action-row";
 import { Card } from "../ui/card";
 import { Press } from "../ui/press";
 import { FollowButton } from "./follow-button";
@@ -20,13 +21,12 @@ export function MemberRow({ id, action }: Props): ReactNode {
   const member = useCached(entities.profile, id);
   if (!member) return null;
   return (
-    <View className="flex-row items-center gap-3 py-1.5">
-      <Press onPress={() => goTo(paths.member(id))} className="flex-1">
-        <MemberSummary member={member} />
-      </Press>
-      <View className="max-w-[45%]">
-        {action ? action(member) : <FollowButton member={member} />}
-      </View>
+    <View className="py-1.5">
+      <ActionRow action={action ? action(member) : <FollowButton member={member} />}>
+        <Press onPress={() => goTo(paths.member(id))}>
+          <MemberSummary member={member} />
+        </Press>
+      </ActionRow>
     </View>
   );
 }

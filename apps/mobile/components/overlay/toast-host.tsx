@@ -7,8 +7,8 @@ import { Text } from "../ui/text";
 
 const BASE_MS = 2500;
 const MS_PER_CHARACTER = 45;
-// Under the top bar, where neither the keyboard nor a sheet's buttons are.
-const TOP_BAR_HEIGHT = 64;
+// Under the top bar and a banner, where neither the keyboard nor a sheet's buttons are.
+const TOP_GAP = 108;
 
 export function ToastHost(): ReactNode {
   const toast = useOverlays((state) => state.toast);
@@ -29,18 +29,14 @@ export function ToastHost(): ReactNode {
   return (
     <View
       className="pointer-events-none absolute inset-x-0 items-center px-4"
-      style={{ top: top + TOP_BAR_HEIGHT }}
+      style={{ top: top + TOP_GAP }}
     >
       <View
         role="alert"
-        className="max-w-full flex-row items-center gap-2 rounded-sheet border border-line bg-raised px-4 py-3"
+        className="max-w-full flex-row items-center gap-2 rounded-sheet bg-ink px-4 py-3"
       >
-        <Icon
-          name={failed ? "error-outline" : "check-circle"}
-          size={20}
-          tone={failed ? "danger" : "good"}
-        />
-        <Text variant="smallStrong" className="shrink">
+        <Icon name={failed ? "error-outline" : "check-circle"} size={20} tone="canvas" />
+        <Text variant="smallStrong" tone="canvas" className="shrink">
           {toast.message}
         </Text>
       </View>

@@ -2,6 +2,7 @@ import type { Post } from "@isego/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { isLive } from "../../lib/is-live";
 import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { ItemBody } from "../item/item-body";
@@ -32,7 +33,7 @@ export function PostInDetail({ post }: { post: Post }): ReactNode {
           <Notice icon="history" message={`${t("post.edited")} · ${t("post.history")}`} />
         </Press>
       )}
-      {post.state !== "hidden" && (
+      {isLive(post) && (
         <View className="flex-row flex-wrap gap-1">
           <Reactions post={post} named />
         </View>

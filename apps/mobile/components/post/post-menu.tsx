@@ -1,9 +1,11 @@
 import type { Post } from "@isego/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useGuard, useMe } from "../../hooks/account/use-me";
+import { useGuard } from "../../hooks/account/use-guard";
+import { useMe } from "../../hooks/account/use-me";
 import { useSetConversationMuted, useSetSaved } from "../../hooks/posts/use-post-choices";
-import { useDeletePost, useSharePost } from "../../hooks/posts/use-write-post";
+import { useSharePost } from "../../hooks/posts/use-share-post";
+import { useDeletePost } from "../../hooks/posts/use-write-post";
 import { goBack, goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { showToast } from "../../stores/overlay-store";

@@ -2,7 +2,7 @@ import { reactionKinds, type Post, type ReactionKind } from "@isego/contract";
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 import { useToggleReaction } from "../../hooks/posts/use-post-choices";
 import { formatCount } from "../../lib/format";
 import { Icon, type IconName } from "../ui/icon";
@@ -21,6 +21,8 @@ const icons: Record<ReactionKind, { off: IconName; on: IconName }> = {
 export function Reactions({ post, named }: { post: Post; named?: boolean }): ReactNode {
   const { t } = useTranslation();
   const toggle = useToggleReaction();
+  // With large text the tiles go two by two, so that all four stay the same size.
+  const tileWidth = PixelRatio.getFontScale() > 1.15 ? "min-w-[48%]" : "min-w-[22%]";
 
   return reactionKinds.map((kind) => {
     const chosen = post.myReaction === kind;
@@ -37,7 +39,7 @@ export function Reactions({ post, named }: { post: Post; named?: boolean }): Rea
         onPress={() => toggle(post, kind)}
         className={clsx(
           "min-h-11 items-center justify-center px-1",
-          named ? "min-w-[22%] grow rounded-field py-1.5" : "min-w-[19%] rounded-full",
+          named ? [tileWidth, "grow rounded-field py-1.5"] : "min-w-[19%] rounded-full",
           chosen ? "bg-wash" : idleFill,
         )}
       >

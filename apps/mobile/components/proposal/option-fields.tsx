@@ -1,4 +1,4 @@
-import { proposalRules, routes, textRules } from "@isego/contract";
+import { proposalRules, textRules } from "@isego/contract";
 import type { ReactNode } from "react";
 import { useFormState, useWatch, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,10 +8,7 @@ import { FieldError } from "../form/field-error";
 import { TextField } from "../form/text-field";
 import { Button } from "../ui/button";
 import { IconButton } from "../ui/icon-button";
-
-export const proposalForm = routes.createProposal.body
-  .omit({ closesAt: true })
-  .extend({ days: z.number() });
+import { proposalForm } from "./proposal-form";
 
 /** The two to six options of a new Proposal. */
 export function OptionFields({

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { articleName } from "../../lib/describe";
 import { ChoiceGroup, ChoiceRow } from "../ui/choice-row";
 import { Markdown } from "../ui/markdown";
+import { Text } from "../ui/text";
 
 interface Props {
   charter: Charter;
@@ -15,8 +16,7 @@ interface Props {
 export function ArticleChoice({ charter, chosenCode, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
   const [whole, setWhole] = useState(false);
-  const summaryOf = ({ body }: Article): string =>
-    `${body.split("\n\n")[0]} **${t("common.showMore")}**`;
+  const summaryOf = ({ body }: Article): string => body.split("\n\n")[0] ?? "";
 
   return (
     <ChoiceGroup label={t("report.article")}>
@@ -33,6 +33,11 @@ export function ArticleChoice({ charter, chosenCode, onChoose }: Props): ReactNo
             >
               {chosen && (
                 <Markdown source={whole ? article.body : summaryOf(article)} variant="caption" />
+              )}
+              {chosen && (
+                <Text variant="captionStrong" tone="accent-ink">
+                  {t(whole ? "common.showLess" : "common.showMore")}
+                </Text>
               )}
             </ChoiceRow>
           );

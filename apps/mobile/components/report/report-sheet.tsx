@@ -12,9 +12,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
 import { useCharter } from "../../hooks/account/use-charter";
-import { useGuard } from "../../hooks/account/use-me";
+import { useGuard } from "../../hooks/account/use-guard";
 import { useDraftForm } from "../../hooks/data/use-draft-form";
-import { useSubmitReport } from "../../hooks/jury/use-cases";
+import { useSubmitReport } from "../../hooks/jury/use-submit-report";
+import { explainField } from "../../lib/explain";
 import { haptics } from "../../lib/haptics";
 import { reportFailure } from "../../runtime/report-failure";
 import { closeSheet, openSheet } from "../../stores/overlay-store";
@@ -83,7 +84,7 @@ function ReportSheet({ type, item }: { type: ItemType; item: Item }): ReactNode 
         control={control}
         name="note"
         label={t("report.note")}
-        placeholder={t("report.notePlaceholder")}
+        placeholder={explainField("too_short", textRules.reportNote)}
         rule={textRules.reportNote}
       />
       <Notice icon="visibility-off" message={t("report.anonymous")} />

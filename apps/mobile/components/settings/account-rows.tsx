@@ -46,6 +46,7 @@ export function AccountRows(): ReactNode {
         <MenuRow
           icon="delete-outline"
           label={t("deletion.request")}
+          leadsOn
           onPress={() => goTo(paths.deleteAccount)}
         />
       )}

@@ -35,7 +35,10 @@ export function PushToggles(): ReactNode {
     <Card tight title={t("notifications.title")}>
       {permission && permission !== "granted" && (
         <View className="gap-2 py-2">
-          <Notice icon="notifications-off" message={t("push.off")} />
+          <Notice
+            icon="notifications-off"
+            message={t(permission === "denied" ? "push.off" : "push.offerHint")}
+          />
           <Button compact look="quiet" label={t("push.allow")} onPress={request} />
         </View>
       )}

@@ -2,7 +2,7 @@ import { Refusal, type Access, type Space } from "@isego/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useGuard } from "../../hooks/account/use-me";
+import { useGuard } from "../../hooks/account/use-guard";
 import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { reportFailure } from "../../runtime/report-failure";
@@ -35,11 +35,19 @@ export function SpaceCard({ space }: { space: Space }): ReactNode {
         </Text>
       </View>
       {space.description !== "" && <MemberText text={space.description} tone="ink-soft" foldable />}
+      {space.joined && (
+        <Button
+          compact
+          icon="edit"
+          label={t("space.write")}
+          onPress={asMember("goodStanding", paths.compose(space.id))}
+        />
+      )}
       <View className="flex-row flex-wrap gap-2">
-        <View className="grow">
+        <View className="max-w-full grow">
           <JoinButton space={space} />
         </View>
-        <View className="grow">
+        <View className="max-w-full grow">
           <Button
             compact
             look="quiet"
@@ -49,14 +57,6 @@ export function SpaceCard({ space }: { space: Space }): ReactNode {
           />
         </View>
       </View>
-      {space.joined && (
-        <Button
-          compact
-          icon="edit"
-          label={t("space.write")}
-          onPress={asMember("goodStanding", paths.compose(space.id))}
-        />
-      )}
     </Card>
   );
 }

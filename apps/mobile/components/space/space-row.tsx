@@ -5,6 +5,7 @@ import { useCached } from "../../hooks/data/use-entity";
 import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { entities } from "../../runtime/entities";
+import { ActionRow } from "../ui/action-row";
 import { Card } from "../ui/card";
 import { Icon } from "../ui/icon";
 import { Press } from "../ui/press";
@@ -19,8 +20,8 @@ export function SpaceRow({ id, described }: { id: string; described?: boolean })
 
   return (
     <View className="gap-2 py-1.5">
-      <View className="flex-row items-center gap-3">
-        <Press onPress={open} className="flex-1 flex-row items-center gap-3">
+      <ActionRow action={<JoinButton space={space} />}>
+        <Press onPress={open} className="flex-row items-center gap-3">
           <View className="size-11 items-center justify-center rounded-field bg-raised">
             <Icon name="groups" tone="accent-ink" />
           </View>
@@ -33,10 +34,7 @@ export function SpaceRow({ id, described }: { id: string; described?: boolean })
             </Text>
           </View>
         </Press>
-        <View className="max-w-[45%]">
-          <JoinButton space={space} />
-        </View>
-      </View>
+      </ActionRow>
       {described && space.description !== "" && (
         <Text variant="small" tone="ink-soft" numberOfLines={2} onPress={open}>
           {space.description}

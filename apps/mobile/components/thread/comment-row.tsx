@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View, type PressableProps } from "react-native";
 import { useDeleteComment } from "../../hooks/threads/use-write-comment";
 import { nameOf } from "../../lib/describe";
+import { isLive } from "../../lib/is-live";
 import { goTo } from "../../lib/navigation";
 import { paths } from "../../lib/paths";
 import { openSheet } from "../../stores/overlay-store";
@@ -80,13 +81,15 @@ export const CommentRow = memo(function CommentRow({
               className="min-h-11 shrink flex-row items-center gap-2"
             >
               <Avatar member={author} size="small" />
-              <Text variant="smallStrong" numberOfLines={1} className="shrink">
-                {nameOf(author)}
-              </Text>
-              {byAuthor && <Tag label={t("thread.author")} />}
-              <Text variant="caption" tone="ink-faint" className="shrink-0">
-                <Age since={comment.createdAt} />
-              </Text>
+              <View className="shrink flex-row flex-wrap items-center gap-x-2">
+                <Text variant="smallStrong" numberOfLines={1} className="shrink">
+                  {nameOf(author)}
+                </Text>
+                {byAuthor && <Tag label={t("thread.author")} />}
+                <Text variant="caption" tone="ink-faint" className="shrink-0">
+                  <Age since={comment.createdAt} />
+                </Text>
+              </View>
             </Press>
             <View className="-me-2 ms-auto">
               <IconButton
@@ -106,7 +109,7 @@ export const CommentRow = memo(function CommentRow({
         )}
         <ItemBody item={comment} muted={comment.muted} />
         <View className="-mt-1.5 min-h-5 flex-row flex-wrap">
-          {readable && comment.state !== "hidden" && onReply && (
+          {isLive(comment) && onReply && (
             <RowAction
               label={t("thread.reply")}
               aria-label={t("thread.replyTo", { name: nameOf(author) })}

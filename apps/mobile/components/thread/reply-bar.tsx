@@ -1,17 +1,16 @@
-import { Refusal, textRules, type Comment } from "@isego/contract";
+import { textRules, type Comment } from "@isego/contract";
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, TextInput, View } from "react-native";
 import { z } from "zod";
-import { useMe } from "../../hooks/account/use-me";
 import { useDraftForm } from "../../hooks/data/use-draft-form";
 import { useAddComment } from "../../hooks/threads/use-write-comment";
 import { useWriting, writingSchema } from "../../hooks/use-writing";
 import { nameOf } from "../../lib/describe";
-import { explain } from "../../lib/explain";
 import { Counter } from "../form/counter";
 import { FieldError } from "../form/field-error";
+import { SuspensionNotice } from "../jury/suspension-notice";
 import { IconButton } from "../ui/icon-button";
 import { Notice } from "../ui/notice";
 import { MentionPicker } from "../writing/mention-picker";
@@ -36,7 +35,6 @@ interface Props {
 
 export function ReplyBar({ ref, postId, onSent }: Props): ReactNode {
   const { t } = useTranslation();
-  const { suspendedUntil } = useMe();
   const add = useAddComment();
   const input = useRef<TextInput>(null);
 
@@ -80,16 +78,11 @@ export function ReplyBar({ ref, postId, onSent }: Props): ReactNode {
   return (
     <>
       {writing.picker && <MentionPicker {...writing.picker} postId={postId} />}
-      {suspendedUntil !== null && (
-        <Notice
-          icon="gavel"
-          tone="caution"
-          message={explain(new Refusal("suspended", { suspendedUntil }))}
-        />
-      )}
+      <SuspensionNotice />
       {target && (
         <View className="-my-2">
           <Notice
+            pinned
             icon="subdirectory-arrow-right"
             tone="ink-soft"
             message={t("thread.replyingTo", { name: target.name })}

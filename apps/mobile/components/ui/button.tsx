@@ -42,7 +42,7 @@ export function Button({
       disabled={disabled || busy}
       onPress={() => onPress()}
       className={clsx(
-        "flex-row items-center justify-center gap-2 rounded-full py-2",
+        "max-w-full flex-row items-center justify-center gap-2 rounded-full py-2",
         compact ? "min-h-11 px-4" : "min-h-[52px] px-6",
         fill,
         disabled && "opacity-50",
@@ -52,6 +52,7 @@ export function Button({
       <Text
         variant={compact ? "smallStrong" : "bodyStrong"}
         tone={tone}
+        maxFontSizeMultiplier={compact ? 1.5 : undefined}
         className="shrink text-center"
       >
         {label}

@@ -11,10 +11,12 @@ interface Props {
   value?: string;
   danger?: boolean;
   busy?: boolean;
+  /** It opens another screen. */
+  leadsOn?: boolean;
   onPress(): void;
 }
 
-export function MenuRow({ icon, label, value, danger, busy, onPress }: Props): ReactNode {
+export function MenuRow({ icon, label, value, danger, busy, leadsOn, onPress }: Props): ReactNode {
   return (
     <Press
       disabled={busy}
@@ -31,6 +33,7 @@ export function MenuRow({ icon, label, value, danger, busy, onPress }: Props): R
         </Text>
       )}
       {busy && <Spinner />}
+      {leadsOn && <Icon name="chevron-right" tone="ink-faint" />}
     </Press>
   );
 }

@@ -21,6 +21,7 @@ export type TextVariant = keyof typeof variants;
 
 // Spelled out, since Tailwind builds only the class names that it finds in the source.
 const tones = {
+  canvas: "text-canvas",
   ink: "text-ink",
   "ink-soft": "text-ink-soft",
   "ink-faint": "text-ink-faint",

@@ -2,7 +2,7 @@ import type { Profile } from "@isego/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
-import { useMentionCandidates } from "../../hooks/members/use-suggestions";
+import { useMentionCandidates } from "../../hooks/members/use-mention-candidates";
 import { aboutMember } from "../../lib/describe";
 import { MemberSummary } from "../member/member-summary";
 import { Press } from "../ui/press";

@@ -1,4 +1,4 @@
-import { requireAccess, type Access, type Input, type Me } from "@isego/contract";
+import type { Input, Me } from "@isego/contract";
 import {
   useMutation,
   useQuery,
@@ -10,7 +10,6 @@ import { useRuntime } from "../../providers/runtime-provider";
 import { entities } from "../../runtime/entities";
 import { keys } from "../../runtime/keys";
 import { refreshContent } from "../../runtime/refresh";
-import { reportFailure } from "../../runtime/report-failure";
 
 // Brings an expiry, a suspension or a new charter to an app that stays open.
 const STANDING_POLL_MS = 60_000;
@@ -49,21 +48,4 @@ export function useUpdateProfile(): UseMutationResult<Me, Error, Input<"updateMe
       refreshContent(queryClient);
     },
   });
-}
-
-/** Gives the server's refusal ahead of time, before the member has written anything for it. */
-export function useGuard(): (access: Access, proceed: () => void) => void {
-  const { oathRequired, suspendedUntil, tier } = useMe();
-  return (access, proceed) => {
-    try {
-      requireAccess(access, {
-        sworn: !oathRequired,
-        suspendedUntil: suspendedUntil ? new Date(suspendedUntil) : null,
-        citizen: tier === "citizen",
-      });
-    } catch (refusal) {
-      return reportFailure(refusal);
-    }
-    proceed();
-  };
 }

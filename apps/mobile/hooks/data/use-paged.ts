@@ -17,7 +17,7 @@ export interface Paged<Item> extends Loading {
   moreError: Error | null;
   loadMore(): void;
   /** Fetches it again if it is stale and that is cheap. */
-  freshen?(): void;
+  refetchIfCheap?(): void;
 }
 
 /** Up to this many pages are fetched again without being asked for. */
@@ -43,9 +43,15 @@ export function usePaged<Item>(source: ListSource<Item>): Paged<Item> {
     moreError: query.isFetchNextPageError && !isFetchingNextPage ? query.error : null,
     refetch: () => query.refetch({ throwOnError: true }),
     loadMore() {
-      if (query.hasNextPage && !isFetchingNextPage) void query.fetchNextPage();
+      if (!query.hasNextPage || isFetchingNextPage) return;
+      // Asking for a page would cancel a refresh, which may be what removes a muted member's posts.
+      const refreshing = runtime.queryClient.isFetching({ queryKey: source.key, exact: true }) > 0;
+      const options = { cancelRefetch: false };
+      void Promise.resolve(refreshing && query.refetch(options)).then(() =>
+        query.fetchNextPage(options),
+      );
     },
-    freshen() {
+    refetchIfCheap() {
       if (pages && pages.length <= CHEAP_PAGES && isStale)
         void query.refetch({ cancelRefetch: false });
     },

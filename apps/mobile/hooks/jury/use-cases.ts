@@ -1,26 +1,12 @@
-import type { Case, Input, Report, Verdict } from "@isego/contract";
+import type { Case, Input, Verdict } from "@isego/contract";
 import { useMutation, useQuery, type UseMutationResult } from "@tanstack/react-query";
-import { withChanges, type Thread } from "../../lib/thread/thread";
 import { useRuntime } from "../../providers/runtime-provider";
-import { entities } from "../../runtime/entities";
 import { keys } from "../../runtime/keys";
 import { afterSummonsCheck, refresh } from "../../runtime/refresh";
 import { unlessGone, type Fetched } from "../data/use-entity";
 
-export function useSubmitReport(): UseMutationResult<Report, Error, Input<"createReport">> {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: (draft) => api.createReport(draft),
-    onSuccess({ item, postId }) {
-      entities.post.patch(queryClient, item.id, () => item);
-      queryClient.setQueriesData<Thread>(
-        { queryKey: keys.thread(postId) },
-        (thread) => thread && withChanges(thread, item.id, item),
-      );
-      refresh(queryClient, keys.cases(), keys.comments());
-    },
-  });
-}
+// A statement may come, or the case close, while it is being read.
+const OPEN_CASE_POLL_MS = 30_000;
 
 export function useCase(id: string): Fetched<Case> {
   const { api, queryClient } = useRuntime();
@@ -29,6 +15,7 @@ export function useCase(id: string): Fetched<Case> {
       queryKey: keys.cases("one", id),
       queryFn: () => afterSummonsCheck(queryClient, api.getCase({ id })),
       staleTime: 0,
+      refetchInterval: ({ state }) => state.data?.closedAt === null && OPEN_CASE_POLL_MS,
     }),
   );
 }

@@ -1,10 +1,8 @@
-import type { Profile } from "@isego/contract";
-import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useId } from "react";
 import { useRuntime } from "../../providers/runtime-provider";
 import { entities } from "../../runtime/entities";
 import { keys } from "../../runtime/keys";
-import { useSettled } from "../use-settled";
 
 /** Fetched once for each showing, so that an offer stays in place after it is taken. */
 export function useSuggestions(): UseQueryResult<{ memberIds: string[]; spaceIds: string[] }> {
@@ -21,16 +19,4 @@ export function useSuggestions(): UseQueryResult<{ memberIds: string[]; spaceIds
     staleTime: Infinity,
     gcTime: 0,
   });
-}
-
-/** Whom to offer for the name being typed after an @. */
-export function useMentionCandidates(typed: string, postId: string | undefined): Profile[] {
-  const { api } = useRuntime();
-  const q = useSettled(typed);
-  const { data } = useQuery({
-    queryKey: keys.members("mentions", postId, q),
-    queryFn: () => api.searchMentions({ q, postId }),
-    placeholderData: keepPreviousData,
-  });
-  return data?.items ?? [];
 }

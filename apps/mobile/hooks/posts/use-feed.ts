@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
+import { useStore } from "zustand";
 import { useRuntime } from "../../providers/runtime-provider";
 import { entities } from "../../runtime/entities";
 import { feedHead, fetchFeedTop, jumpToFeedTop, showFeedTop } from "../../runtime/feed-cache";
@@ -10,7 +11,6 @@ import { usePaged, type Paged } from "../data/use-paged";
 const NEW_POSTS_POLL_MS = 30_000;
 
 export interface Feed extends Paged<string> {
-  /** Rises each time that the reader is to be taken to the top. */
   jumps: number;
   /** The post that was being read, or null at the top. */
   readPlace(): string | null;
@@ -19,21 +19,15 @@ export interface Feed extends Paged<string> {
 
 export function useFeed(): Feed {
   const runtime = useRuntime();
-  const { queryClient } = runtime;
+  const { queryClient, feedView } = runtime;
   const list = usePaged(lists.feed);
-  const jumps = useQuery({
-    queryKey: keys.feedJumps,
-    queryFn: () => 0,
-    initialData: 0,
-    enabled: false,
-  });
 
   return {
     ...list,
     refetch: async () => showFeedTop(queryClient, await fetchFeedTop(runtime)),
-    jumps: jumps.data,
-    readPlace: () => queryClient.getQueryData<string | null>(keys.feedPlace) ?? null,
-    keepPlace: (postId) => void queryClient.setQueryData(keys.feedPlace, postId),
+    jumps: useStore(feedView, ({ jumps }) => jumps),
+    readPlace: () => feedView.getState().placeId,
+    keepPlace: (placeId) => feedView.setState({ placeId }),
   };
 }
 
@@ -64,6 +58,6 @@ export function useNewPosts(shownIds: string[]): NewPosts {
   return {
     count: fresh?.length ?? 0,
     andMore: Boolean(top?.nextCursor) && fresh?.length === top?.items.length,
-    show: () => top && jumpToFeedTop(queryClient, top),
+    show: () => top && jumpToFeedTop(runtime, top),
   };
 }

@@ -1,4 +1,4 @@
-import { sharedPostPath, type Input, type Post } from "@isego/contract";
+import type { Input, Post } from "@isego/contract";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useRuntime } from "../../providers/runtime-provider";
 import { entities, type IdPages } from "../../runtime/entities";
@@ -8,7 +8,8 @@ import { refresh } from "../../runtime/refresh";
 import { useMe } from "../account/use-me";
 
 export function usePublishPost(): UseMutationResult<Post, Error, Input<"createPost">> {
-  const { api, queryClient } = useRuntime();
+  const runtime = useRuntime();
+  const { api, queryClient } = runtime;
   const me = useMe();
   return useMutation({
     async mutationFn(draft) {
@@ -22,7 +23,7 @@ export function usePublishPost(): UseMutationResult<Post, Error, Input<"createPo
     onSuccess(post) {
       entities.post.store(queryClient, [post]);
       const top = queryClient.getQueryData<IdPages>(keys.feed)?.pages[0];
-      jumpToFeedTop(queryClient, {
+      jumpToFeedTop(runtime, {
         items: [...new Set([post.id, ...(top?.items ?? [])])],
         nextCursor: top?.nextCursor ?? null,
       });
@@ -52,11 +53,4 @@ export function useDeletePost(): (post: Post) => Promise<void> {
     }));
     refresh(queryClient, keys.posts(), entities.profile.key(me.id));
   };
-}
-
-export function useSharePost(): (postId: string) => void {
-  const { device } = useRuntime();
-  return useMutation({
-    mutationFn: (id: string) => device.sharing.shareLink(device.apiUrl + sharedPostPath(id)),
-  }).mutate;
 }

@@ -62,7 +62,7 @@ export function useThread(view: ThreadView, foldedIds: ReadonlySet<string>): Pag
       setMore("loading");
       readOn(null).then(() => setMore("idle"), setMore);
     },
-    freshen() {
+    refetchIfCheap() {
       if (isCheap(thread)) void refetch({ cancelRefetch: false });
     },
   };

@@ -1,19 +1,11 @@
 import { mentionToken } from "@isego/contract";
-import { comments, jurySeats, mutedConversations, notifications, posts } from "@isego/database";
-import { eq, not, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { comments, jurySeats, notifications, posts } from "@isego/database";
+import { eq, not, sql, type SQL } from "drizzle-orm";
 import { sitsOn } from "../cases/case-row";
 import { existsIn } from "../core/sql";
-import { isListed, isLive, isReadable, isSilenced } from "../visibility";
+import { hasMutedConversation, isListed, isLive, isReadable, isSilenced } from "../visibility";
 
 const { recipientId } = notifications;
-
-export function hasMutedConversation(memberId: SQLWrapper, postId: SQLWrapper): SQL<boolean> {
-  return existsIn(
-    mutedConversations,
-    eq(mutedConversations.memberId, memberId),
-    eq(mutedConversations.postId, postId),
-  );
-}
 
 export const recipientIsJuror: SQL<boolean> = existsIn(
   jurySeats,

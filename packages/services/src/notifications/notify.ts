@@ -2,8 +2,7 @@ import { pushTopicOf } from "@isego/contract";
 import { members, newId, preparedSql, type Transaction } from "@isego/database";
 import { sql } from "drizzle-orm";
 import { param } from "../core/sql";
-import { isSilenced } from "../visibility";
-import { hasMutedConversation } from "./is-shown";
+import { hasMutedConversation, isSilenced } from "../visibility";
 
 export type NotifiedEvent =
   | { kind: "reply" | "mention"; actorId: string; postId: string; commentId?: string }

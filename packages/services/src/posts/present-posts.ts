@@ -1,16 +1,10 @@
 import type { Item, Post, ReactionKind } from "@isego/contract";
-import {
-  mutedConversations,
-  posts,
-  reactions,
-  savedPosts,
-  spaces,
-  type Queryable,
-} from "@isego/database";
+import { posts, reactions, savedPosts, spaces, type Queryable } from "@isego/database";
 import { eq, sql } from "drizzle-orm";
 import { existsIn, param } from "../core/sql";
 import { itemColumns } from "../items/item-columns";
 import { itemPresenter, type ItemRow } from "../items/item-presenter";
+import { hasMutedConversation } from "../visibility";
 
 /** Select these from `posts`, and hand the rows to `presentPosts`. */
 export const postColumns = {
@@ -30,11 +24,7 @@ export const postColumns = {
     eq(savedPosts.memberId, param.viewerId),
     eq(savedPosts.postId, posts.id),
   ),
-  conversationMuted: existsIn(
-    mutedConversations,
-    eq(mutedConversations.memberId, param.viewerId),
-    eq(mutedConversations.postId, posts.id),
-  ),
+  conversationMuted: hasMutedConversation(param.viewerId, posts.id),
 };
 
 export type PostRow = ItemRow &

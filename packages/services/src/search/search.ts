@@ -9,8 +9,8 @@ import {
 } from "@isego/database";
 import { eq, sql, type SQL } from "drizzle-orm";
 import type { Call } from "../core";
-import { newestFirst, toPage } from "../core/paging";
-import { seenBy } from "../core/sql";
+import { readPage } from "../core/paging";
+
 import { pickedPage } from "../feed/picks";
 import { postList } from "../feed/post-list";
 import { presentProfile, profileColumns } from "../members/profiles";
@@ -55,12 +55,7 @@ function listOf<Row extends { id: string; createdAt: Date }, Item>(
   present: (row: Row) => Item,
 ): MatchList<Item> {
   return async (call, input, values) => {
-    const rows = await findPage(call.db, {
-      ...seenBy(call),
-      ...newestFirst.values(input),
-      ...values,
-    });
-    const page = toPage(rows, input.limit, newestFirst.position);
+    const page = await readPage(call, findPage, { ...input, ...values });
     return { ...page, items: page.items.map(present) };
   };
 }

@@ -1,4 +1,4 @@
-import { cases, jurySeats, members, silences } from "@isego/database";
+import { cases, jurySeats, members, mutedConversations, silences } from "@isego/database";
 import { eq, isNotNull, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { existsIn, param } from "../core/sql";
 
@@ -21,6 +21,14 @@ export function isSilenced(
   viewerId: SQLWrapper = param.viewerId,
 ): SQL<boolean> {
   return existsIn(silences, eq(silences.memberId, viewerId), eq(silences.targetId, memberId));
+}
+
+export function hasMutedConversation(memberId: SQLWrapper, postId: SQLWrapper): SQL<boolean> {
+  return existsIn(
+    mutedConversations,
+    eq(mutedConversations.memberId, memberId),
+    eq(mutedConversations.postId, postId),
+  );
 }
 
 /** One of the two has blocked the other. */

@@ -4,56 +4,50 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CaseCard } from "../../../components/jury/case-card";
 import { HowJuriesWork } from "../../../components/jury/how-juries-work";
-import { PagedList } from "../../../components/layout/paged-list";
+import { SectionedList, type Sections } from "../../../components/layout/sectioned-list";
 import { TabScreen } from "../../../components/layout/tab-screen";
-import { PushOffer } from "../../../components/notification/push-offer";
 import { ReportCard } from "../../../components/report/report-card";
-import { EmptyState } from "../../../components/ui/empty-state";
-import { Segmented } from "../../../components/ui/segmented";
 import { useMe } from "../../../hooks/account/use-me";
-import { usePaged } from "../../../hooks/data/use-paged";
 import { lists } from "../../../runtime/lists";
 
-const names = ["summons", "reports", "cases"] as const;
-const sources = { summons: lists.summons, reports: lists.myReports, cases: lists.myCases };
-const icons = { summons: "gavel", reports: "outlined-flag", cases: "balance" } as const;
-
-const renderRow = ({ item }: { item: Case | Report }): ReactElement =>
-  "role" in item ? <CaseCard juryCase={item} /> : <ReportCard report={item} />;
+const renderCase = ({ item }: { item: Case }): ReactElement => <CaseCard juryCase={item} />;
+const renderReport = ({ item }: { item: Report }): ReactElement => <ReportCard report={item} />;
 
 export default function Jury(): ReactNode {
   const { t } = useTranslation();
-  const isCitizen = useMe().tier === "citizen";
-  const { list } = useLocalSearchParams();
-  const name = names.find((known) => known === list) ?? "summons";
+  const { list } = useLocalSearchParams<{ list?: string }>();
+  const words = t("jury.lists", { returnObjects: true });
+  const sections: Sections<Case | Report> = [
+    {
+      name: "summons",
+      source: lists.summons,
+      render: renderCase,
+      icon: "gavel",
+      words: words.summons,
+      instead: useMe().tier === "visitor" ? <HowJuriesWork /> : undefined,
+    },
+    {
+      name: "reports",
+      source: lists.myReports,
+      render: renderReport,
+      icon: "outlined-flag",
+      words: words.reports,
+    },
+    {
+      name: "cases",
+      source: lists.myCases,
+      render: renderCase,
+      icon: "balance",
+      words: words.cases,
+    },
+  ];
 
   return (
     <TabScreen title={t("tabs.jury")}>
-      <PagedList
-        list={usePaged<Case | Report>(sources[name])}
-        renderItem={renderRow}
-        header={
-          <>
-            <Segmented
-              values={names}
-              selected={name}
-              labelOf={(value) => t(`jury.lists.${value}.title`)}
-              onSelect={(value) => router.setParams({ list: value })}
-            />
-            {name === "summons" && isCitizen && <PushOffer />}
-          </>
-        }
-        empty={
-          name === "summons" && !isCitizen ? (
-            <HowJuriesWork />
-          ) : (
-            <EmptyState
-              icon={icons[name]}
-              title={t(`jury.lists.${name}.empty`)}
-              hint={t(`jury.lists.${name}.hint`)}
-            />
-          )
-        }
+      <SectionedList
+        sections={sections}
+        selected={list}
+        onSelect={(name) => router.setParams({ list: name })}
       />
     </TabScreen>
   );

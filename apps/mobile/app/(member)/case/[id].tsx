@@ -24,7 +24,6 @@ function ForJuror({ juryCase }: { juryCase: JurorCase }): ReactNode {
           <Notice icon="hourglass-empty" message={t("statement.mayCome")} />
         </Card>
       )}
-      <Ballot juryCase={juryCase} />
     </>
   );
 }
@@ -49,12 +48,14 @@ export default function CaseScreen(): ReactNode {
     <Screen title={t(juryCase?.role === "author" ? "jury.myCase" : "jury.review")}>
       {juryCase ? (
         <ScrollBody>
-          <CaseFacts juryCase={juryCase} />
-          {juryCase.role === "juror" ? (
-            <ForJuror juryCase={juryCase} />
-          ) : (
-            <ForAuthor juryCase={juryCase} />
-          )}
+          <CaseFacts juryCase={juryCase}>
+            {juryCase.role === "juror" ? (
+              <ForJuror juryCase={juryCase} />
+            ) : (
+              <ForAuthor juryCase={juryCase} />
+            )}
+          </CaseFacts>
+          {juryCase.role === "juror" && <Ballot juryCase={juryCase} />}
         </ScrollBody>
       ) : (
         <PendingBody query={query} />

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { PendingBody } from "../../../../components/layout/not-loaded";
+import { Gone, PendingBody } from "../../../../components/layout/not-loaded";
 import { Screen } from "../../../../components/layout/screen";
 import { Composer } from "../../../../components/writing/composer";
+import { useMe } from "../../../../hooks/account/use-me";
 import { useFetched } from "../../../../hooks/data/use-entity";
 import { useEditPost } from "../../../../hooks/posts/use-write-post";
 import { useRouteId } from "../../../../hooks/use-route-id";
@@ -15,10 +16,12 @@ export default function EditPost(): ReactNode {
   const query = useFetched(entities.post, id);
   const edit = useEditPost();
 
-  if (!query.data)
+  const isEditable = query.data?.author?.id === useMe().id;
+
+  if (!query.data || !isEditable)
     return (
       <Screen title={t("composer.editTitle")}>
-        <PendingBody query={query} />
+        {query.data ? <Gone /> : <PendingBody query={query} />}
       </Screen>
     );
   return (

@@ -12,8 +12,9 @@ import {
 import { ThreadList } from "../../../../components/thread/thread-list";
 import { IconButton } from "../../../../components/ui/icon-button";
 import { useFetched } from "../../../../hooks/data/use-entity";
-import { useSharePost } from "../../../../hooks/posts/use-write-post";
+import { useSharePost } from "../../../../hooks/posts/use-share-post";
 import { useRouteId } from "../../../../hooks/use-route-id";
+import { isLive } from "../../../../lib/is-live";
 import { useRuntime } from "../../../../providers/runtime-provider";
 import { entities } from "../../../../runtime/entities";
 
@@ -28,7 +29,7 @@ export default function PostScreen(): ReactNode {
   const reply = useCallback((comment: Comment) => replyBar.current?.replyTo(comment), []);
 
   const post = query.data;
-  const isLive = post?.state === "visible" || post?.state === "under_review";
+  const isOpen = post !== undefined && isLive(post);
 
   // Words that were typed stay within reach when their post goes.
   const hasDraft = useRuntime().drafts.read(commentDraftName(id)) !== undefined;
@@ -37,9 +38,9 @@ export default function PostScreen(): ReactNode {
     <Screen
       key={id}
       title={t("post.title")}
-      end={isLive && <IconButton icon="share" label={t("post.share")} onPress={() => share(id)} />}
+      end={isOpen && <IconButton icon="share" label={t("post.share")} onPress={() => share(id)} />}
       footer={
-        (isLive || hasDraft) && (
+        (isOpen || hasDraft) && (
           <ReplyBar ref={replyBar} postId={id} onSent={(comment) => setSentId(comment.id)} />
         )
       }
@@ -49,7 +50,7 @@ export default function PostScreen(): ReactNode {
           post={post}
           linkedId={linkedId}
           highlightedId={sentId ?? linkedId}
-          onReply={isLive ? reply : undefined}
+          onReply={isOpen ? reply : undefined}
         />
       ) : (
         <PendingBody query={query} />

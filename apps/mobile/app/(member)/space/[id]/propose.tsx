@@ -1,4 +1,4 @@
-import { textRules } from "@isego/contract";
+import { proposalRules, textRules } from "@isego/contract";
 import { addHours } from "date-fns/addHours";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -8,7 +8,8 @@ import { View } from "react-native";
 import { FormScreen } from "../../../../components/form/form-screen";
 import { TextField } from "../../../../components/form/text-field";
 import { PickSheet } from "../../../../components/overlay/pick-sheet";
-import { OptionFields, proposalForm } from "../../../../components/proposal/option-fields";
+import { OptionFields } from "../../../../components/proposal/option-fields";
+import { proposalForm } from "../../../../components/proposal/proposal-form";
 import { Notice } from "../../../../components/ui/notice";
 import { PickerChip } from "../../../../components/ui/picker-chip";
 import { Text } from "../../../../components/ui/text";
@@ -20,7 +21,8 @@ import { paths } from "../../../../lib/paths";
 import { serverNow } from "../../../../stores/clock-store";
 import { openSheet } from "../../../../stores/overlay-store";
 
-const durations = [1, 3, 7, 14, 30, 60];
+const DAY = 24;
+const durations = [1, ...[1, 3, 7, 14, 30, proposalRules.maxDays].map((days) => days * DAY)];
 
 export default function Propose(): ReactNode {
   const { t } = useTranslation();
@@ -29,19 +31,20 @@ export default function Propose(): ReactNode {
   const draft = useDraftForm({
     name: `proposal/${id}`,
     schema: proposalForm,
-    blank: { title: "", body: "", options: ["", ""], days: 7 },
+    blank: { title: "", body: "", options: ["", ""], hours: 7 * DAY },
   });
   const { control, setValue } = draft.form;
-  const chosenDays = useWatch({ control, name: "days" });
-  const labelOf = (count: number): string => t("proposal.days", { count });
+  const chosenHours = useWatch({ control, name: "hours" });
+  const labelOf = (hours: number): string =>
+    hours === 1 ? t("proposal.oneHour") : t("proposal.days", { count: hours / DAY });
 
   const submit = draft.submit(
-    ({ days, ...values }, idempotencyKey) =>
+    ({ hours, ...values }, idempotencyKey) =>
       create.mutateAsync({
         ...values,
         id,
         idempotencyKey,
-        closesAt: addHours(serverNow(), days * 24).toISOString(),
+        closesAt: addHours(serverNow(), hours).toISOString(),
       }),
     (proposal) => router.replace(paths.proposal(proposal.id)),
     (made, { title, body, options }) =>
@@ -76,15 +79,15 @@ export default function Propose(): ReactNode {
         <PickerChip
           icon="schedule"
           label={t("proposal.duration")}
-          value={labelOf(chosenDays)}
+          value={labelOf(chosenHours)}
           onPress={() =>
             openSheet(
               <PickSheet
                 title={t("proposal.duration")}
                 values={durations}
-                selected={chosenDays}
+                selected={chosenHours}
                 labelOf={labelOf}
-                onSelect={(days) => setValue("days", days)}
+                onSelect={(hours) => setValue("hours", hours)}
               />,
             )
           }
