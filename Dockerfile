@@ -11,4 +11,4 @@ RUN npm ci --omit=dev && npm cache clean --force
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=4000
 EXPOSE 4000
 USER node
-CMD ["node", "bin/server.js"]
+CMD ["node", "--max-old-space-size=512", "bin/server.js"]

@@ -13,7 +13,7 @@ const companions = [
 ];
 
 const scripts = {
-  start: "exec node --env-file-if-exists=.env bin/server.js",
+  start: "exec node --max-old-space-size=512 --env-file-if-exists=.env bin/server.js",
   keeper: "node --env-file-if-exists=.env bin/keeper.js",
 };
 

@@ -9,6 +9,6 @@ export {
 export { isMissingReference, isOutage, postgresError } from "./errors";
 export { migrate } from "./migrate";
 export { onlyRow } from "./only-row";
-export { prepared, preparedSql, type Statement } from "./prepared";
+export { prepared, preparedJson, preparedSql, type Statement } from "./prepared";
 export * from "./tables";
 export { advisoryLock, allowLongWork, transaction } from "./transaction";

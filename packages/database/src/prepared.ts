@@ -1,7 +1,8 @@
-import { fillPlaceholders, type SQL } from "drizzle-orm";
+import { fillPlaceholders, sql, type SQL } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 import type pg from "pg";
 import { drizzleOptions, type Queryable } from "./connect";
+import { onlyRow } from "./only-row";
 import { perObject } from "./per-object";
 
 /** A query with `sql.placeholder`s, ready to run on the pool or in a transaction. */
@@ -38,4 +39,15 @@ export function preparedSql<Row extends pg.QueryResultRow>(query: SQL): Statemen
     });
     return result.rows;
   };
+}
+
+/**
+ * Like `preparedSql`, but the rows come as one JSON value, so a time comes as text. For a page of
+ * wide rows, parsing them field by field takes a third of the server's time.
+ */
+export function preparedJson<Row>(select: SQL): Statement<Row[]> {
+  const find = preparedSql<{ rows: Row[] | null }>(
+    sql`select json_agg(found) as rows from (${select}) found`,
+  );
+  return async (db, values) => onlyRow(await find(db, values)).rows ?? [];
 }

@@ -6,7 +6,7 @@ import {
   type Comment,
   type Page,
 } from "@isego/contract";
-import { comments, posts, preparedSql, type Queryable, type Statement } from "@isego/database";
+import { comments, posts, preparedJson, type Statement } from "@isego/database";
 import { asc, desc, eq, gt, lt, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Call } from "../core";
@@ -15,11 +15,15 @@ import { existsIn, isAnyOf, param, seenBy } from "../core/sql";
 import { isInThread } from "../items/count-comment";
 import { selectList } from "../items/select-list";
 import { canOpenPost, requirePost } from "../posts/get-post";
-import { findPlace } from "./find-place";
 import { afterPath, isBeneath, LAST_PATH } from "./paths";
 import { commentColumns, presentPage, type CommentRow } from "./present-comments";
 
 type Input = CheckedInput<"listComments">;
+type Row = CommentRow & { grandparentId: string | null };
+
+function pathOf(row: Row): string[] {
+  return [row.grandparentId, row.parentId, row.id].filter((step) => step !== null);
+}
 
 const rowLimit = sql`${sql.placeholder("rowLimit")}::int`;
 /** Null where branches are not cut, which `least` passes over. */
@@ -30,7 +34,7 @@ const openBranch = sql`${afterPath}[:1]`;
  * A page is the rest of the branch in which the last one ended, then the next branches. Their
  * reply counts tell how many rows of each fit, so no more replies are read than the page holds.
  */
-function findPageBy(order: typeof asc, isPast: typeof gt): Statement<CommentRow[]> {
+function findPageBy(order: typeof asc, isPast: typeof gt): Statement<Row[]> {
   const pageIds = sql`array(
     with branches as (
       select id, path, least(reply_count, ${perBranch}) as replies from comments
@@ -51,16 +55,17 @@ function findPageBy(order: typeof asc, isPast: typeof gt): Statement<CommentRow[
       select id from comments where ${isBeneath(sql`fitted.path`)} order by path limit room
     ) reply where room > 0)`;
 
-  return preparedSql<CommentRow>(sql`
-    select ${selectList(commentColumns)} from comments where ${isAnyOf(comments.id, pageIds)}
-      and ${existsIn(posts, eq(posts.id, param.id), canOpenPost)}
+  const columns = { ...commentColumns, grandparentId: sql`path[depth - 1]` };
+  return preparedJson<Row>(sql`
+    select ${selectList(columns)} from comments where ${isAnyOf(comments.id, pageIds)}
+      and post_id = ${param.id} and ${existsIn(posts, eq(posts.id, param.id), canOpenPost)}
     order by ${order(sql`path[1]`)}, path limit ${rowLimit}`);
 }
 
 const findPage = { oldest: findPageBy(asc, gt), newest: findPageBy(desc, lt) };
 
-/** The last row given, and how many replies of its branch have been given if branches are cut. */
-const position = z.tuple([id, z.coerce.number().int().min(0).max(pageSize.max)]);
+/** The post, how many replies of a cut branch have been given, then the path of the last row. */
+const position = z.tuple([id, z.coerce.number().int().min(0).max(pageSize.max), id], id);
 
 interface Start {
   afterPath: string[] | string;
@@ -68,16 +73,15 @@ interface Start {
   restOfBranch: number;
 }
 
-async function findStart(db: Queryable, input: Input): Promise<Start> {
+function startOf(input: Input): Start {
   const { cursor, sort, limit, repliesPerBranch } = input;
   if (!cursor) {
     return { afterPath: sort === "oldest" ? [] : LAST_PATH, repliesGiven: 0, restOfBranch: 0 };
   }
-  const [lastId, repliesGiven] = readCursor(position, cursor);
-  const last = await findPlace(db, lastId);
-  if (last?.postId !== input.id) throw invalidInput({ cursor: "invalid" });
+  const [postId, repliesGiven, ...path] = readCursor(position, cursor);
+  if (postId !== input.id) throw invalidInput({ cursor: "invalid" });
   const restOfBranch = repliesPerBranch === undefined ? limit + 1 : repliesPerBranch - repliesGiven;
-  return { afterPath: last.path, repliesGiven, restOfBranch };
+  return { afterPath: path, repliesGiven, restOfBranch };
 }
 
 function countRepliesAtEnd(rows: CommentRow[], before: number): number {
@@ -87,7 +91,7 @@ function countRepliesAtEnd(rows: CommentRow[], before: number): number {
 export async function listComments(call: Call, input: Input): Promise<Page<Comment>> {
   const { limit, repliesPerBranch = null } = input;
 
-  const start = await findStart(call.db, input);
+  const start = startOf(input);
   const rows = await findPage[input.sort](call.db, {
     ...seenBy(call),
     ...start,
@@ -103,6 +107,6 @@ export async function listComments(call: Call, input: Input): Promise<Page<Comme
     repliesPerBranch === null ? 0 : countRepliesAtEnd(rows.slice(0, limit), start.repliesGiven);
   return presentPage(
     call.db,
-    toPage(rows, limit, (last) => [last.id, repliesGiven]),
+    toPage(rows, limit, (last) => [input.id, repliesGiven, ...pathOf(last)]),
   );
 }

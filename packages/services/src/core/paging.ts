@@ -48,7 +48,10 @@ export const newestFirst = {
     return { beforeTime: new Date(time), beforeId, rowLimit: limit + 1 };
   },
 
-  position: (row: { createdAt: Date; id: string }): Position => [row.createdAt.getTime(), row.id],
+  position: (row: { createdAt: Date | string; id: string }): Position => [
+    new Date(row.createdAt).getTime(),
+    row.id,
+  ],
 };
 
 /** Narrows a select to the page before the cursor, newest first. */
@@ -65,7 +68,7 @@ export function newestOf<Select extends PgSelect>(
 }
 
 /** Runs a `newestFirst` query for the viewer. The input's other fields fill its own placeholders. */
-export async function readPage<Row extends { createdAt: Date; id: string }>(
+export async function readPage<Row extends { createdAt: Date | string; id: string }>(
   call: Call,
   find: Statement<Row[]>,
   input: PageQuery & { id?: string },

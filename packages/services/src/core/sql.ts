@@ -26,3 +26,8 @@ export function existsIn(table: PgTable, ...conditions: (SQLWrapper | undefined)
 export function isAnyOf(id: SQLWrapper, ids: SQLWrapper = param.ids): SQL<boolean> {
   return sql`${id} = any(${ids}::uuid[])`;
 }
+
+/** A time as the API writes it. */
+export function isoTime(time: SQLWrapper): SQL<string> {
+  return sql`to_char(${time} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

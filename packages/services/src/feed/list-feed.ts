@@ -9,9 +9,13 @@ import { isListed, isLive, isSilenced } from "../visibility";
 import { firstPageOf, pickNewest, shortcutOr } from "./picks";
 import { postList, postTimeline } from "./post-list";
 
-/** From this many follows on, sifting the site's newest posts is cheaper than asking each author. */
-const MANY_FOLLOWS = 300;
 const POSTS_TO_SIFT = 2000;
+
+/**
+ * Sifting the site's newest posts is cheaper than asking each author from 300 follows on, or from
+ * a thirtieth of the members, whose number is PostgreSQL's estimate.
+ */
+const manyFollows = sql`(select least(300, reltuples / 30) from pg_class where oid = 'members'::regclass)`;
 
 const authorIds = sql`
   select followee_id from follows
@@ -27,7 +31,7 @@ const newestOnSite = pickNewest(postTimeline, {
 
 const sifted = sql`
   select id, listed_at from (${newestOnSite}) posts
-  where (select following_count from members where id = ${param.viewerId}) >= ${MANY_FOLLOWS}
+  where (select following_count from members where id = ${param.viewerId}) >= ${manyFollows}
     and (author_id in (${authorIds}) or space_id in (${spaceIds})) and ${isListed(posts)}`;
 
 /**

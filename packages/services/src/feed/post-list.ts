@@ -1,5 +1,5 @@
 import type { Page, PageQuery, Post } from "@isego/contract";
-import { posts, preparedSql } from "@isego/database";
+import { posts, preparedJson } from "@isego/database";
 import { sql, type SQL } from "drizzle-orm";
 import type { Call } from "../core";
 import { newestFirst, toPage } from "../core/paging";
@@ -14,8 +14,8 @@ export const postTimeline: Timeline = { table: posts, id: posts.id, time: posts.
 export type PostList = (call: Call, query: PageQuery, values?: object) => Promise<Page<Post>>;
 
 export function postList(picks: SQL): PostList {
-  const findPage = preparedSql<PostRow & { listedAt: string }>(sql`
-    select ${selectList({ ...postColumns, listedAt: sql`${pickedPage.listedAt}::text` })}
+  const findPage = preparedJson<PostRow & { listedAt: string }>(sql`
+    select ${selectList({ ...postColumns, listedAt: pickedPage.listedAt })}
     from posts join ${pickedPage.of(picks)} on posts.id = ${pickedPage.id}
     order by ${pickedPage.order}`);
 
@@ -26,7 +26,7 @@ export function postList(picks: SQL): PostList {
       ...values,
     });
     const page = toPage(rows, query.limit, ({ id, listedAt }) =>
-      newestFirst.position({ id, createdAt: new Date(listedAt) }),
+      newestFirst.position({ id, createdAt: listedAt }),
     );
     return { ...page, items: await presentPosts(call.db, page.items) };
   };

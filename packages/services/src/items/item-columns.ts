@@ -1,6 +1,6 @@
 import { members, reports, type comments, type posts } from "@isego/database";
 import { eq, sql, type SQL } from "drizzle-orm";
-import { existsIn, param } from "../core/sql";
+import { existsIn, isoTime, param } from "../core/sql";
 import { tierOf } from "../standing";
 import { isReadable } from "../visibility";
 
@@ -20,7 +20,7 @@ export const itemColumns = (table: typeof posts | typeof comments) => ({
   links: table.links,
   state: table.state,
   hiddenUnder: table.hiddenUnder,
-  createdAt: table.createdAt,
+  createdAt: isoTime(table.createdAt),
   readable: isReadable(table),
   reported: existsIn(
     reports,

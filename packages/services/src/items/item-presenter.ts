@@ -3,11 +3,10 @@ import type { Queryable } from "@isego/database";
 import { nameMentions } from "./name-mentions";
 
 /** What `itemColumns` selects. */
-export interface ItemRow extends Omit<Item, "author" | "mentions" | "createdAt"> {
+export interface ItemRow extends Omit<Item, "author" | "mentions"> {
   authorId: string | null;
   authorName: string | null;
   authorTier: Tier;
-  createdAt: Date;
   readable: boolean;
 }
 
@@ -35,6 +34,6 @@ export async function itemPresenter(
     state: row.state,
     hiddenUnder: row.hiddenUnder,
     reported: row.reported,
-    createdAt: row.createdAt.toISOString(),
+    createdAt: row.createdAt,
   });
 }

@@ -1,5 +1,5 @@
 import { Refusal, type Post } from "@isego/contract";
-import { posts, prepared, preparedSql, type Queryable } from "@isego/database";
+import { posts, prepared, preparedJson, type Queryable } from "@isego/database";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Call } from "../core";
 import { param, seenBy } from "../core/sql";
@@ -12,7 +12,7 @@ export const canOpenPost: SQL<boolean> = sql`(${isReadable(posts)} or ${posts.st
   or (${posts.state} = 'deleted' and ${posts.commentCount} > 0))`;
 
 const isAskedFor = and(eq(posts.id, param.id), canOpenPost);
-const findPost = preparedSql<PostRow>(
+const findPost = preparedJson<PostRow>(
   sql`select ${selectList(postColumns)} from posts where ${isAskedFor}`,
 );
 const findAccess = prepared((db) =>

@@ -1,7 +1,7 @@
 import type { Item, Post, ReactionKind } from "@isego/contract";
 import { posts, reactions, savedPosts, spaces, type Queryable } from "@isego/database";
 import { eq, sql } from "drizzle-orm";
-import { existsIn, param } from "../core/sql";
+import { existsIn, isoTime, param } from "../core/sql";
 import { itemColumns } from "../items/item-columns";
 import { itemPresenter, type ItemRow } from "../items/item-presenter";
 import { hasMutedConversation } from "../visibility";
@@ -11,7 +11,7 @@ export const postColumns = {
   ...itemColumns(posts),
   space: sql<Post["space"]>`(select json_build_object('id', spaces.id, 'name', spaces.name)
     from ${spaces} where ${eq(spaces.id, posts.spaceId)})`,
-  editedAt: posts.editedAt,
+  editedAt: isoTime(posts.editedAt),
   agree: posts.agreeCount,
   disagree: posts.disagreeCount,
   insightful: posts.insightfulCount,
@@ -27,9 +27,7 @@ export const postColumns = {
   conversationMuted: hasMutedConversation(param.viewerId, posts.id),
 };
 
-export type PostRow = ItemRow &
-  Post["reactions"] &
-  Omit<Post, keyof Item | "reactions" | "editedAt"> & { editedAt: Date | null };
+export type PostRow = ItemRow & Post["reactions"] & Omit<Post, keyof Item | "reactions">;
 
 const NO_REACTIONS = { agree: 0, disagree: 0, insightful: 0, thanks: 0 };
 
@@ -43,7 +41,7 @@ export async function presentPosts(db: Queryable, rows: PostRow[]): Promise<Post
   return rows.map((row) =>
     Object.assign(presentItem(row), {
       space: row.readable ? row.space : null,
-      editedAt: row.readable && row.editedAt ? row.editedAt.toISOString() : null,
+      editedAt: row.readable ? row.editedAt : null,
       reactions: row.readable ? countsOf(row) : NO_REACTIONS,
       myReaction: row.readable ? row.myReaction : null,
       commentCount: row.commentCount,
