@@ -42,7 +42,12 @@ export function Markdown({
           {block.type === "list"
             ? block.items.map((item, position) => (
                 <View key={position} className="flex-row gap-2">
-                  <Text aria-hidden={!block.ordered} variant={variant} tone="accent-ink">
+                  <Text
+                    aria-hidden={!block.ordered}
+                    variant={variant}
+                    tone="accent-ink"
+                    className="shrink-0"
+                  >
                     {block.ordered ? `${position + 1}.` : "•"}
                   </Text>
                   {paragraph(item.tokens)}
