@@ -4,7 +4,7 @@ import type { Device } from "../device/device";
 import { explain, isRefusal } from "../lib/explain";
 import { loadDraftStore, type DraftStore } from "../stores/draft-store";
 import { createFeedViewStore, type FeedViewStore } from "../stores/feed-view-store";
-import { showToast, useOverlays } from "../stores/overlay-store";
+import { showToastWithoutHaptics, useOverlays } from "../stores/overlay-store";
 import { createApi } from "./create-api";
 import { createQueryClient } from "./create-query-client";
 import { keys } from "./keys";
@@ -60,7 +60,7 @@ export async function startRuntime(
 
   function onRefusal(refusal: Refusal): void {
     if (isRefusal(refusal, "unauthenticated") && !ended) {
-      showToast(explain(refusal), "error");
+      showToastWithoutHaptics(explain(refusal), "error");
       void endSession();
     }
     if (isRefusal(refusal, "oath_required", "suspended", "citizen_required")) {

@@ -20,8 +20,14 @@ export const useOverlays = create<{ toast: Toast | null; sheet: Sheet | null }>(
   sheet: null,
 }));
 
+/** Shows the result of a user action, with the haptic feedback for `tone`. */
 export function showToast(message: string, tone: Toast["tone"] = "success"): void {
   haptics[tone]();
+  showToastWithoutHaptics(message, tone);
+}
+
+/** For events that can occur without user input, when a vibration would be unexpected. */
+export function showToastWithoutHaptics(message: string, tone: Toast["tone"]): void {
   useOverlays.setState({ toast: { message, tone } });
 }
 

@@ -13,6 +13,11 @@ jest.mock("@react-native-community/netinfo", () =>
   mockFrom("@react-native-community/netinfo/jest/netinfo-mock"),
 );
 jest.mock("expo-crypto", () => mockFrom("node:crypto"));
+jest.mock("expo-haptics", () => ({
+  ...mockFrom("expo-haptics"),
+  notificationAsync: jest.fn(async () => undefined),
+  selectionAsync: jest.fn(async () => undefined),
+}));
 jest.mock("expo-notifications", () => mockFrom("./notifications"));
 jest.mock("react-native-keyboard-controller", () =>
   mockFrom("react-native-keyboard-controller/jest"),
