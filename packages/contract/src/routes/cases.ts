@@ -50,7 +50,7 @@ const caseBasics = caseProgress.extend({
   articleCode: z.string(),
   /** As it was worded when cited, in the caller's language. */
   article,
-  /** The text on trial, then its earlier versions. */
+  /** The reported text, then its earlier versions. Empty after a deletion with `eraseContent`. */
   versions: z.array(z.string()),
   statement: z.string().nullable(),
 });

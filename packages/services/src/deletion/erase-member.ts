@@ -1,7 +1,7 @@
 import { accounts, members, onlyRow, quotaUses, type Transaction } from "@isego/database";
 import { eq } from "drizzle-orm";
 import { forgetAddress } from "../auth";
-import { withdrawFromCases } from "../cases";
+import { eraseReportedCopies, withdrawFromCases } from "../cases";
 import { eraseCommentsOf } from "../comments";
 import { erasePostsOf, uncountReactionsOf } from "../posts";
 import { uncountOpenVotes } from "../proposals";
@@ -28,6 +28,7 @@ export async function eraseMember(
   if (eraseContent) {
     await erasePostsOf(tx, memberId);
     await eraseCommentsOf(tx, memberId);
+    await eraseReportedCopies(tx, memberId);
   }
   await withdrawFromCases(tx, memberId);
 

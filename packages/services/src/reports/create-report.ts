@@ -25,11 +25,13 @@ async function requireCitable(tx: Transaction, articleCode: string): Promise<str
 }
 
 async function openCaseIfEnough(tx: Transaction, item: LockedItem, now: Date): Promise<void> {
+  // The row locks wait for a reporter's concurrent deletion, whose report must not be counted.
   const waiting = await tx
     .select()
     .from(reports)
     .where(and(eq(reports.targetId, item.id), isNull(reports.caseId), gt(reports.liveUntil, now)))
-    .orderBy(reports.createdAt, reports.id);
+    .orderBy(reports.createdAt, reports.id)
+    .for("no key update");
   if (waiting.length >= juryRules.reporters) await openCase(tx, item, waiting, now);
 }
 
