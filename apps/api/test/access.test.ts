@@ -22,7 +22,7 @@ const openWithoutOath = [
 const forCitizens = ["createSpace", "createProposal", "voteOnProposal", "castVerdict"];
 const closedBySuspension = [
   ...forCitizens,
-  ...["createPost", "editPost", "createComment", "setReaction", "createReport", "editSpace"],
+  ...["createPost", "editPost", "createComment", "setReaction", "createReport"],
 ];
 
 const allBut = (names: string[]) =>

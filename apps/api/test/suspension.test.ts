@@ -44,6 +44,14 @@ describe("a suspended member", () => {
     expect(await member.requestDeletion()).toMatchObject({ state: "pending" });
   });
 
+  it("can change their display name and bio", async () => {
+    const member = await server.visitor();
+    await server.suspend(member);
+
+    const changes = { displayName: "Jon A.", bio: "Back next week." };
+    expect(await member.updateMe(changes)).toMatchObject({ ...changes, status: "suspended" });
+  });
+
   it("serves 7 days from the latest verdict, since suspensions don't add up", async () => {
     const { id, author, jurors } = await court.trial();
     await vote(jurors, id, unanimous("suspend7"));

@@ -7,9 +7,9 @@ import { getMe } from "./get-me";
 
 export async function updateMe(call: Call, changes: CheckedInput<"updateMe">): Promise<Me> {
   const { displayName, bio, locale } = changes;
-  // Language is a setting, open to all. Name and bio are read by others, like a post.
+  // `locale` belongs to Settings, which needs no oath. `displayName` and `bio` need one.
   const editsProfile = displayName !== undefined || bio !== undefined;
-  if (editsProfile) requireAccess("goodStanding", call.viewer);
+  if (editsProfile) requireAccess("sworn", call.viewer);
 
   if (editsProfile || locale) {
     await call.db
