@@ -90,7 +90,10 @@ describe("a post before a jury", () => {
     expect(await listedFor(reader)).toEqual(everywhere);
     expect(await reader.getPost({ id })).toMatchObject({ state: "under_review" });
     await expectClosedTo(jurors[0]);
-    await expect(jurors[0].getPost({ id })).rejects.toMatchObject(notFound);
+    expect(await jurors[0].getPost({ id })).toMatchObject({
+      ...placeholder,
+      state: "under_review",
+    });
     await expect(author.editPost({ id, text: "Friends" })).rejects.toMatchObject({
       code: "under_review",
     });

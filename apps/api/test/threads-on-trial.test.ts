@@ -7,6 +7,46 @@ const server = await serverForFile();
 const court = courtOf(server);
 const notFound = { code: "not_found" };
 
+describe("a post under review", () => {
+  /** Opens a case on Mara's post, under which she has commented. */
+  async function openPostCase() {
+    const thread = await startThread(server);
+    const jurors = await court.citizens(5);
+    await thread.say(thread.mara, "I stand by my post.");
+    const { id: caseId } = await court.accuse(thread.mara, thread.post);
+    return { ...thread, jurors, caseId };
+  }
+
+  it("is a placeholder with an empty thread for its jurors", async () => {
+    const { post, jurors, read } = await openPostCase();
+
+    expect(await jurors[0].getPost(post)).toMatchObject({
+      text: null,
+      author: null,
+      commentCount: 0,
+    });
+    expect(await read(jurors[0])).toEqual([]);
+  });
+
+  it("does not reveal its author to a juror through a `blocked` refusal", async () => {
+    const { mara, post, jurors, say } = await openPostCase();
+    await jurors[0].block(mara);
+
+    await expect(say(jurors[0], "Who wrote this?")).rejects.toMatchObject(notFound);
+    await expect(jurors[0].setReaction({ id: post.id, kind: "agree" })).rejects.toMatchObject(
+      notFound,
+    );
+  });
+
+  it("shows its thread to its jurors again after the verdict", async () => {
+    const { jurors, caseId, read } = await openPostCase();
+    await vote(jurors, caseId, unanimous("no_breach"));
+    await server.advance({ hours: 48 });
+
+    expect(textsOf(await read(jurors[0]))).toEqual(["I stand by my post."]);
+  });
+});
+
 describe("a comment under review", () => {
   it("is labelled for members, while its jurors get no hint of its author", async () => {
     const { mara, teo, ana, say, read } = await startThread(server);

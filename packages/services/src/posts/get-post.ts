@@ -1,19 +1,23 @@
 import { Refusal, type Post } from "@isego/contract";
 import { posts, prepared, preparedJson, type Queryable } from "@isego/database";
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, or, sql, type SQL } from "drizzle-orm";
 import type { Call } from "../core";
 import { param, seenBy } from "../core/sql";
 import { selectList } from "../items/select-list";
 import { isReadable } from "../visibility";
 import { postColumns, presentPosts, type PostRow } from "./present-posts";
 
-/** The viewer can open the `posts` row at hand and its thread, if only as a placeholder. */
+/** The viewer may read the thread of the current `posts` row, which may itself be a placeholder. */
 export const canOpenPost: SQL<boolean> = sql`(${isReadable(posts)} or ${posts.state} = 'hidden'
   or (${posts.state} = 'deleted' and ${posts.commentCount} > 0))`;
 
-const isAskedFor = and(eq(posts.id, param.id), canOpenPost);
+// A juror gets the post under review as a placeholder with an empty thread, because the author's
+// comments in that thread would identify them.
+const isAskedFor = and(eq(posts.id, param.id), or(canOpenPost, eq(posts.state, "under_review")));
+const commentCount = sql`case when ${canOpenPost} then ${posts.commentCount} else 0 end`;
+
 const findPost = preparedJson<PostRow>(
-  sql`select ${selectList(postColumns)} from posts where ${isAskedFor}`,
+  sql`select ${selectList({ ...postColumns, commentCount })} from posts where ${isAskedFor}`,
 );
 const findAccess = prepared((db) =>
   db.select({ readable: postColumns.readable }).from(posts).where(isAskedFor),
