@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { quotas } from "@isego/contract";
 import { recheckEntitlements } from "@isego/services/entitlements";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { serverForFile, times } from "./support";
@@ -160,5 +161,44 @@ describe("claiming", () => {
     stores.sandboxMemberIds = [];
     await server.advance({ days: 1 });
     expect(await tierOf(reviewer)).toBe("visitor");
+  });
+});
+
+describe("the limit on receipt checks", () => {
+  const { max, minutes } = quotas.receiptChecks;
+
+  /** Sends `claimCount` concurrent claims, for one new member, of a receipt that the store rejects. */
+  async function sendInvalidClaims(claimCount: number) {
+    const { ask: verify, proof, purchase } = scriptedStore();
+    const member = await server.visitor();
+    verify.mockResolvedValue(null);
+    const errors = await times(claimCount, () =>
+      member.claimEntitlement(proof).catch((error) => error),
+    );
+    verify.mockResolvedValue(purchase);
+    return { member, proof, verify, errors };
+  }
+
+  it("refuses a claim past the limit without calling the store", async () => {
+    const { verify, errors } = await sendInvalidClaims(max + 1);
+
+    expect(verify).toHaveBeenCalledTimes(max);
+    expect(errors.filter(({ code }) => code === "rate_limited")).toMatchObject([
+      { details: { limit: "receiptChecks", retryAt: expect.any(String) } },
+    ]);
+  });
+
+  it("accepts a claim again once the window has passed", async () => {
+    const { member, proof } = await sendInvalidClaims(max);
+    await clock.advance(minutes);
+
+    expect(await member.claimEntitlement(proof)).toMatchObject({ active: true });
+  });
+
+  it("is counted for each member separately", async () => {
+    const { proof } = await sendInvalidClaims(max);
+    const otherMember = await server.visitor();
+
+    expect(await otherMember.claimEntitlement(proof)).toMatchObject({ active: true });
   });
 });

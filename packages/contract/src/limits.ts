@@ -26,6 +26,7 @@ export const quotas = {
   follows: { max: 400, minutes: DAY },
   spaces: { max: 5, minutes: DAY },
   proposals: { max: 20, minutes: DAY },
+  receiptChecks: { max: 100, minutes: HOUR },
   codesMailed: { max: 5, minutes: HOUR },
   wrongCodes: { max: 10, minutes: DAY },
   wrongPasswords: { max: 10, minutes: 15 },
