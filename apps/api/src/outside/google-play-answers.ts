@@ -1,8 +1,13 @@
 import type { VerifiedPurchase } from "@isego/services";
 import { z } from "zod";
 
+interface PaidPurchase extends Omit<VerifiedPurchase, "storeTransactionId" | "product"> {
+  /** The order that paid for it, or for a subscription's current period. Absent if there is none. */
+  orderId?: string;
+}
+
 /** Null for a purchase of something else, or one that has not been paid for yet. */
-export type PlayPurchase = Omit<VerifiedPurchase, "storeTransactionId" | "product"> | null;
+export type PlayPurchase = PaidPurchase | null;
 
 // A cancelled subscription runs to the end of what was paid for.
 const ENTITLING_STATES = [
@@ -20,6 +25,7 @@ const subscriptionPurchase = z.object({
     z.object({
       productId: z.string(),
       expiryTime: z.iso.datetime({ offset: true }).optional(),
+      latestSuccessfulOrderId: z.string().optional(),
       autoRenewingPlan: z.object({ autoRenewEnabled: z.boolean().optional() }).optional(),
     }),
   ),
@@ -34,8 +40,16 @@ const subscriptionPurchase = z.object({
 const productPurchase = buyer.extend({
   purchaseStateContext: z.object({ purchaseState: z.string() }),
   productLineItem: z.array(z.object({ productId: z.string() })),
+  orderId: z.string().optional(),
   testPurchaseContext: marker,
 });
+
+const order = z.object({ state: z.string() });
+
+/** True after a full refund or a chargeback, and false for a partial or pending refund. */
+export function isRefundedOrder(body: unknown): boolean {
+  return order.parse(body).state === "REFUNDED";
+}
 
 export function readSubscription(answer: unknown): PlayPurchase {
   const { subscriptionState, ...purchase } = subscriptionPurchase.parse(answer);
@@ -54,6 +68,7 @@ export function readSubscription(answer: unknown): PlayPurchase {
     sandbox: purchase.testPurchase !== undefined,
     buyerId: account?.obfuscatedExternalAccountId,
     replaces: purchase.linkedPurchaseToken,
+    orderId: yearly.latestSuccessfulOrderId,
   };
 }
 
@@ -68,5 +83,6 @@ export function readLifetime(answer: unknown): PlayPurchase {
     willRenew: false,
     sandbox: purchase.testPurchaseContext !== undefined,
     buyerId: purchase.obfuscatedExternalAccountId,
+    orderId: purchase.orderId,
   };
 }

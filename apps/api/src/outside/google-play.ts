@@ -2,7 +2,7 @@ import { products, type Product } from "@isego/contract";
 import type { ReceiptVerifier, VerifiedPurchase } from "@isego/services";
 import { JWT } from "google-auth-library";
 import { z } from "zod";
-import { readLifetime, readSubscription } from "./google-play-answers";
+import { isRefundedOrder, readLifetime, readSubscription } from "./google-play-answers";
 import { StoreStatusError } from "./store-status-error";
 
 interface GooglePlayAccount {
@@ -14,8 +14,8 @@ interface GooglePlayAccount {
 
 const APPLICATIONS = "https://androidpublisher.googleapis.com/androidpublisher/v3/applications";
 const SCOPE = "https://www.googleapis.com/auth/androidpublisher";
-/** A token that is malformed, of another app, unknown, or long expired. */
-const DISOWNING_STATUSES = [400, 404, 410];
+/** For a token or order id that is malformed, of another app, unknown, or long expired. */
+const NOT_FOUND_STATUSES = [400, 404, 410];
 
 const resources = {
   yearly: { name: "subscriptionsv2", read: readSubscription },
@@ -37,24 +37,40 @@ export function createGooglePlay(
     transporterOptions: { fetchImplementation: send, retryConfig: { retry: 0 } },
   });
 
-  async function ask(product: Product, token: string): Promise<VerifiedPurchase | null> {
-    const { name, read } = resources[product];
-    const response = await send(
-      `${APPLICATIONS}/${packageName}/purchases/${name}/tokens/${encodeURIComponent(token)}`,
-      { headers: await auth.getRequestHeaders() },
-    );
+  /** The JSON body of the app's resource at `path`, or null if Google Play has no such resource. */
+  async function fetchResource(path: string): Promise<unknown> {
+    const response = await send(`${APPLICATIONS}/${packageName}/${path}`, {
+      headers: await auth.getRequestHeaders(),
+    });
     const body = await response.text();
-    if (DISOWNING_STATUSES.includes(response.status)) return null;
+    if (NOT_FOUND_STATUSES.includes(response.status)) return null;
     if (!response.ok) throw new StoreStatusError(response.status);
-    const purchase = read(JSON.parse(body));
-    return purchase && { ...purchase, product, storeTransactionId: token };
+    return JSON.parse(body);
+  }
+
+  async function isRefunded(orderId: string): Promise<boolean> {
+    // `fields` keeps the buyer's address out of the response.
+    const body = await fetchResource(`orders/${encodeURIComponent(orderId)}?fields=state`);
+    return body !== null && isRefundedOrder(body);
+  }
+
+  async function fetchPurchase(product: Product, token: string): Promise<VerifiedPurchase | null> {
+    const { name, read } = resources[product];
+    const body = await fetchResource(`purchases/${name}/tokens/${encodeURIComponent(token)}`);
+    const playPurchase = body === null ? null : read(body);
+    if (!playPurchase) return null;
+
+    // A refund that doesn't revoke the purchase leaves its state unchanged. Only the order shows it.
+    const { orderId, ...purchase } = playPurchase;
+    if (purchase.active && orderId) purchase.active = !(await isRefunded(orderId));
+    return { ...purchase, product, storeTransactionId: token };
   }
 
   return {
     async verify(receipt) {
       const parts = receiptParts.safeParse(receipt.split(":"));
-      return parts.success ? ask(...parts.data) : null;
+      return parts.success ? fetchPurchase(...parts.data) : null;
     },
-    lookUp: ({ product, storeTransactionId }) => ask(product, storeTransactionId),
+    lookUp: ({ product, storeTransactionId }) => fetchPurchase(product, storeTransactionId),
   };
 }

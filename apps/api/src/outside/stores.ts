@@ -5,7 +5,8 @@ import { appleRootCertificate } from "./app-store-root";
 import { createGooglePlay } from "./google-play";
 import { hasAppStore, hasGooglePlay, type StoreSettings } from "./store-settings";
 
-// A claim takes up to two requests, and the app waits 15 seconds for it.
+// A claim makes up to two requests, besides Google's hourly one for an access token, and the app's
+// timeout is 15 seconds.
 const REQUEST_TIMEOUT_MS = 6000;
 
 /** The stores that the operator has set up. */

@@ -12,8 +12,9 @@ const nextYear = server.inHours(365 * 24).toJSON();
 
 const { privateKey, publicKey } = newKeys("rsa");
 const account = { packageName: "org.example.isego", email: "play@example.org", key: privateKey };
-const purchasesPath = `/androidpublisher.googleapis.com/androidpublisher/v3/applications/${account.packageName}/purchases`;
+const applicationPath = `/androidpublisher.googleapis.com/androidpublisher/v3/applications/${account.packageName}`;
 const sales = { subscriptionsv2: new Map(), productsv2: new Map() };
+const orders = new Map();
 
 const google = express()
   .post("/oauth2.googleapis.com/token", express.urlencoded(), (request, response) => {
@@ -23,10 +24,15 @@ const google = express()
     }
     response.json({ access_token: "access", expires_in: 3600 });
   })
-  .get(`${purchasesPath}/:resource/tokens/:token`, (request, response) => {
+  .get(`${applicationPath}/purchases/:resource/tokens/:token`, (request, response) => {
     if (request.get("Authorization") !== "Bearer access") return response.sendStatus(401);
     const sale = sales[request.params.resource].get(request.params.token) ?? { failure: 400 };
     response.status(sale.failure ?? 200).json(sale);
+  })
+  .get(`${applicationPath}/orders/:orderId`, (request, response) => {
+    if (request.get("Authorization") !== "Bearer access") return response.sendStatus(401);
+    const order = orders.get(request.params.orderId) ?? { failure: 404 };
+    response.status(order.failure ?? 200).json(order);
   });
 
 const send = await fetchFrom(google);
@@ -146,4 +152,64 @@ describe("Google Play", () => {
     const play = createGooglePlay({ ...account, email: "removed@example.org" }, send);
     await expect(play.verify(`yearly:${token}`)).rejects.toThrow("invalid_grant");
   });
+});
+
+describe.each(["yearly", "lifetime"])("the Google Play order of a %s purchase", (product) => {
+  /** Creates a paid order and makes it the latest order of `sale`. */
+  function addOrder(sale) {
+    const order = { orderId: `GPA.${randomUUID()}..0`, state: "PROCESSED" };
+    orders.set(order.orderId, order);
+    if (product === "yearly") sale.lineItems[0].latestSuccessfulOrderId = order.orderId;
+    else sale.orderId = order.orderId;
+    return order;
+  }
+
+  it.each([
+    ["PROCESSED", true],
+    ["PENDING_REFUND", true],
+    ["PARTIALLY_REFUNDED", true],
+    ["REFUNDED", false],
+  ])("in the state %s gives a claim active: %s", async (state, active) => {
+    const { claim, sale } = await buyer(product);
+    addOrder(sale).state = state;
+
+    expect(await claim()).toMatchObject({ active });
+  });
+
+  it("ends the tier at the daily check once refunded, though the purchase is unchanged", async () => {
+    const { claim, sale, getMe } = await buyer(product);
+    const order = addOrder(sale);
+    await claim();
+
+    order.state = "REFUNDED";
+    await server.advance({ days: 1 });
+
+    expect(await getMe()).toMatchObject({ tier: "visitor" });
+  });
+
+  it("leaves the purchase active if Google does not find it", async () => {
+    const { claim, sale } = await buyer(product);
+    addOrder(sale).failure = 404;
+
+    expect(await claim()).toMatchObject({ active: true });
+  });
+
+  it("fails the claim as unavailable if it can't be read", async () => {
+    const { claim, sale } = await buyer(product);
+    addOrder(sale).failure = 503;
+
+    await expect(claim()).rejects.toMatchObject({ code: "unavailable" });
+  });
+});
+
+it("restores the tier when a refunded Google Play subscription is paid again", async () => {
+  const { claim, sale, getMe } = await buyer("yearly");
+  orders.set("GPA.1", { state: "REFUNDED" }).set("GPA.1..0", { state: "PROCESSED" });
+  sale.lineItems[0].latestSuccessfulOrderId = "GPA.1";
+  await claim();
+
+  sale.lineItems[0].latestSuccessfulOrderId = "GPA.1..0";
+  await server.advance({ days: 1 });
+
+  expect(await getMe()).toMatchObject({ tier: "citizen" });
 });
