@@ -1,6 +1,6 @@
 import { mentionToken } from "@isego/contract";
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { beforeAll, describe, expect, it } from "vitest";
 import { idsOf, readAll, serverForFile, times } from "./support";
 
 const server = await serverForFile();
@@ -85,6 +85,50 @@ describe("searching posts", () => {
     const found = await readAll((cursor) => mara.searchPosts({ q: "ferry", cursor, limit: 2 }));
     expect(idsOf(found)).toEqual(rest);
     expect(idsOf((await mara.searchPosts({ q: "funicular" })).items)).toEqual([edited]);
+  });
+});
+
+describe("searching posts by a rare term and a frequent prefix", () => {
+  // Enough for the prefix to be left out of the index query: over 30 times the rare term's posts.
+  const AUTHOR_COUNT = 40;
+  const POSTS_PER_AUTHOR = 5;
+
+  async function createPosts(texts: string[]) {
+    const author = await server.visitor();
+    for (const text of texts) await author.createPost({ text });
+  }
+
+  async function searchTexts(q: string, limit?: number) {
+    const reader = await server.visitor();
+    const posts = await readAll((cursor) => reader.searchPosts({ q, cursor, limit }));
+    return posts.map((post) => post.text);
+  }
+
+  beforeAll(async () => {
+    await times(AUTHOR_COUNT, () =>
+      createPosts(Array<string>(POSTS_PER_AUTHOR).fill("Harbour 港")),
+    );
+    await createPosts(["Zeppelin hangar", "Zeppelin 港", "Zeppelin harbour"]);
+  });
+
+  it.each([
+    ["zeppelin ha", ["Zeppelin harbour", "Zeppelin hangar"]],
+    ["zeppelin har", ["Zeppelin harbour"]],
+    ["zeppelin 港", ["Zeppelin 港"]],
+    ["港 zepp", ["Zeppelin 港"]],
+    ["harbour zepp", ["Zeppelin harbour"]],
+    ["harbour zz", []],
+    ["zepp ha", []],
+  ])("%j returns %j", async (q, expectedTexts) => {
+    expect(await searchTexts(q)).toEqual(expectedTexts);
+  });
+
+  it("paginates past a post that matches only the rare term", async () => {
+    expect(await searchTexts("zeppelin ha", 1)).toEqual(["Zeppelin harbour", "Zeppelin hangar"]);
+  });
+
+  it("returns every match of the prefix alone", async () => {
+    expect(await searchTexts("harb")).toHaveLength(AUTHOR_COUNT * POSTS_PER_AUTHOR + 1);
   });
 });
 

@@ -8,7 +8,7 @@ import { presentProfile, profileColumns } from "../members/profiles";
 import { canOpenPost } from "../posts/get-post";
 import { isBlockBetween, isReadable } from "../visibility";
 import { matches, searchQuery } from "./pick-matches";
-import { searchQueryOf } from "./terms";
+import { parseSearch } from "./terms";
 
 const OFFERED = 10;
 const LATEST_COMMENTS = 500;
@@ -65,7 +65,7 @@ export async function searchMentions(
 ): Promise<Answer<"searchMentions">> {
   const rows = await findOffers(call.db, {
     ...seenBy(call),
-    searchQuery: searchQueryOf(input.q),
+    searchQuery: parseSearch(input.q).searchQuery,
     postId: input.postId ?? null,
   });
   return { items: rows.map(presentProfile) };

@@ -17,23 +17,21 @@ import { presentProfile, profileColumns } from "../members/profiles";
 import { presentSpace, spaceColumns } from "../spaces/get-space";
 import { isListed } from "../visibility";
 import { pickMatches } from "./pick-matches";
-import { searchQueryOf } from "./terms";
+import { parseSearch, type ParsedSearch } from "./terms";
 
 type Input = CheckedInput<"searchPosts" | "searchMembers" | "searchSpaces">;
-type MatchList<Item> = (
-  call: Call,
-  input: Input,
-  values: { searchQuery: string },
-) => Promise<Page<Item>>;
+type MatchList<Item> = (call: Call, input: Input, values: ParsedSearch) => Promise<Page<Item>>;
 
-function searchBy<Item>(list: MatchList<Item>): (call: Call, input: Input) => Promise<Page<Item>> {
+function createSearchAction<Item>(
+  list: MatchList<Item>,
+): (call: Call, input: Input) => Promise<Page<Item>> {
   return async (call, input) => {
-    const searchQuery = searchQueryOf(input.q);
-    return searchQuery ? list(call, input, { searchQuery }) : { items: [], nextCursor: null };
+    const search = parseSearch(input.q);
+    return search.searchQuery ? list(call, input, search) : { items: [], nextCursor: null };
   };
 }
 
-export const searchPosts = searchBy<Post>(
+export const searchPosts = createSearchAction<Post>(
   postList(
     pickMatches({
       table: postSearchEntries,
@@ -68,7 +66,7 @@ const findMembers = prepared((db) =>
     .innerJoin(pageOfMatches(members), eq(members.id, pickedPage.id))
     .orderBy(pickedPage.order),
 );
-export const searchMembers = searchBy<Profile>(listOf(findMembers, presentProfile));
+export const searchMembers = createSearchAction<Profile>(listOf(findMembers, presentProfile));
 
 const findSpaces = prepared((db) =>
   db
@@ -77,4 +75,4 @@ const findSpaces = prepared((db) =>
     .innerJoin(pageOfMatches(spaces), eq(spaces.id, pickedPage.id))
     .orderBy(pickedPage.order),
 );
-export const searchSpaces = searchBy<Space>(listOf(findSpaces, presentSpace));
+export const searchSpaces = createSearchAction<Space>(listOf(findSpaces, presentSpace));

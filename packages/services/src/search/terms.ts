@@ -45,14 +45,30 @@ function runQuery(run: string): string {
   return wholePairs.length > 0 ? wholePairs.map((pair) => `'${pair}'`).join(" <-> ") : `'${run}':*`;
 }
 
-/**
- * A `tsquery` literal for texts that hold every word of `typed`, or null if it has none. A word
- * at the very end may be unfinished, so it counts as a prefix.
- */
-export function searchQueryOf(typed: string): string | null {
-  const demands = phrasesIn(typed).map(({ 0: word, 1: run, index, input }) => {
+/** A search as `tsquery` literals. The keys are the names of their SQL placeholders. */
+export interface ParsedSearch {
+  /** Matches texts that contain every term. Null if the input has no terms. */
+  searchQuery: string | null;
+  /** The part of `searchQuery` without its prefix terms. Null if it has only prefix terms. */
+  exactQuery: string | null;
+  prefixQueries: string[];
+}
+
+function joinQueries(queries: string[]): string | null {
+  return queries.length > 0 ? queries.join(" & ") : null;
+}
+
+/** A word at the very end of `searchText` may be incomplete, so it becomes a prefix term. */
+export function parseSearch(searchText: string): ParsedSearch {
+  const phraseQueries = phrasesIn(searchText).map(({ 0: word, 1: run, index, input }) => {
     if (run) return runQuery(run);
     return `'${shorten(word)}'${index + word.length === input.length ? ":*" : ""}`;
   });
-  return demands.length > 0 ? [...new Set(demands)].join(" & ") : null;
+  const queries = [...new Set(phraseQueries)];
+  const isPrefixQuery = (query: string): boolean => query.endsWith(":*");
+  return {
+    searchQuery: joinQueries(queries),
+    exactQuery: joinQueries(queries.filter((query) => !isPrefixQuery(query))),
+    prefixQueries: queries.filter(isPrefixQuery),
+  };
 }
