@@ -1,6 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
 import { createServer, type AddressInfo } from "node:net";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { text } from "node:stream/consumers";
 import { fileURLToPath } from "node:url";
 import { describe, expect, it, onTestFinished } from "vitest";
@@ -56,10 +59,11 @@ describe("the dev server's entry", () => {
   });
 
   it("says what to set when no database server answers", async () => {
-    const { holder, port } = await takePort();
-    holder.close();
+    // An empty socket directory, because another process could bind a released TCP port.
+    const socketDirectory = await mkdtemp(join(tmpdir(), "isego-"));
+    onTestFinished(() => rm(socketDirectory, { recursive: true }));
     await expectOneSentence(
-      { DATABASE_URL: `postgres://127.0.0.1:${port}/isego` },
+      { DATABASE_URL: `postgres://localhost/isego?host=${socketDirectory}` },
       /^No PostgreSQL server answers.*DATABASE_URL/,
     );
   });

@@ -48,7 +48,8 @@ export async function startDevServer({
   const jobs = createJobTimer(services);
 
   const app = express().disable("etag");
-  const server = createServer(app).listen(port, host);
+  // Only clients close idle connections, so no request races the server's timeout into ECONNRESET.
+  const server = createServer({ keepAliveTimeout: 0 }, app).listen(port, host);
   await once(server, "listening");
   const url = `http://${host}:${(server.address() as AddressInfo).port}`;
 

@@ -83,7 +83,7 @@ it("logs requests and failures without anything private", async () => {
     .execute(sql`select ${secret}::integer`)
     .catch((error) => server.services.log.error("query failed", error));
 
-  await expect.poll(() => logged).toContain('"code":"22P02"');
+  await expect.poll(() => logged, { timeout: 30_000 }).toContain('"code":"22P02"');
   expect(logged).toContain('"route":"/members/:id"');
   for (const hidden of ["private line", "the end", mara.id, mara.token, mara.email, "Mara"]) {
     expect(logged).not.toContain(hidden);

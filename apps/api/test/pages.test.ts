@@ -2,7 +2,7 @@ import { hostedPages, locales, sharedPostPath } from "@isego/contract";
 import { sessions } from "@isego/database";
 import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
-import { newEmail, otherThan, password, signInSteps } from "./sign-in-support";
+import { newEmail, password, signInSteps, wrongCode } from "./sign-in-support";
 import { serverForFile, times } from "./support";
 
 const server = await serverForFile();
@@ -52,7 +52,7 @@ describe("signing in", () => {
   it("signs in by code, after a wrong one", async () => {
     const { email } = await newAccount();
     const codePage = await open(hostedPages.signInByCode, { email });
-    const refused = await codePage.submit({ code: otherThan(lastCode(email)) });
+    const refused = await codePage.submit({ code: wrongCode });
     expect(refused.html).toContain("That code is wrong");
     const done = await refused.submit({ code: lastCode(email) });
     expect(await done.member()).toMatchObject({ email });
@@ -115,7 +115,7 @@ it.each([true, false])("takes a deletion request without the app (erase: %s)", a
   const member = await newAccount();
   const codePage = await open(hostedPages.deleteAccount, { email: member.email });
   const code = lastCode(member.email);
-  await codePage.submit({ code: otherThan(code) });
+  await codePage.submit({ code: wrongCode });
   expect(await member.getMe()).toMatchObject({ deletion: null });
 
   const done = await codePage.submit({ code, ...(erase && { eraseContent: "on" }) });

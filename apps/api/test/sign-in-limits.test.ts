@@ -5,7 +5,7 @@ import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { createApp } from "../src";
 import { networkOf } from "../src/http/limit-sign-ins";
 import { listen } from "../src/http/listen";
-import { newEmail, otherThan, password, signInSteps } from "./sign-in-support";
+import { newEmail, password, signInSteps, wrongCode } from "./sign-in-support";
 import { serverForFile, times } from "./support";
 
 const server = await serverForFile();
@@ -24,7 +24,7 @@ async function outcomes(count: number, call: (index: number) => Promise<unknown>
   return tally;
 }
 
-const guess = (challenge) => api.verifyCode({ ...challenge, code: otherThan(challenge.code) });
+const guess = (challenge) => api.verifyCode({ ...challenge, code: wrongCode });
 
 describe.each([
   ["with an account", async () => (await newAccount()).email],

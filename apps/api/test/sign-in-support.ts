@@ -6,7 +6,8 @@ export const password = "a long walk home";
 
 export const newEmail = () => `${randomUUID()}@example.org`;
 
-export const otherThan = (code: string) => (code === "000000" ? "000001" : "000000");
+/** Seven digits, so it never matches a generated code, even one that is not mailed. */
+export const wrongCode = "0000000";
 
 /** The steps of signing in, as someone with access to the mailbox takes them. */
 export function signInSteps(server: TestServer) {

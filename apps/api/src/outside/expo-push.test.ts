@@ -5,6 +5,8 @@ import { afterAll, beforeEach, expect, it, vi } from "vitest";
 
 const answer = vi.fn<RequestHandler>();
 const server = express().use(express.json(), answer).listen(0, "127.0.0.1");
+// With a timeout, a request on a reused connection can race it and fail with ECONNRESET.
+server.keepAliveTimeout = 0;
 await once(server, "listening");
 afterAll(() => server.close().closeAllConnections());
 beforeEach(() => void vi.resetAllMocks());
