@@ -1,6 +1,8 @@
 import type { Device, PushPermission } from "@isego/mobile/device/device";
 import { showToast } from "@isego/mobile/stores/overlay-store";
+import { TextInput } from "react-native";
 import { browserKeys } from "../stand-ins/browser-keys";
+import { BrowserRichTextInput } from "./browser-rich-text-input";
 import { SignInFrame } from "./sign-in-frame";
 
 const permission = async (): Promise<PushPermission> =>
@@ -9,6 +11,9 @@ const permission = async (): Promise<PushPermission> =>
 /** Stand-ins for what only a phone has. */
 export const browserDevice: Omit<Device, "apiUrl" | "billing"> = {
   SignInView: SignInFrame,
+  RichTextInput: BrowserRichTextInput,
+  // `BottomSheetTextInput` throws on blur in a browser.
+  SheetTextInput: TextInput,
 
   vault: {
     read: async () => localStorage.getItem(browserKeys.vault),

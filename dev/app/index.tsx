@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./browser.css";
 import type { Device } from "@isego/mobile/device/device";
 import { Root } from "@isego/mobile/root";
 import { registerRootComponent } from "expo";

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from "axios";
-import type { ComponentType } from "react";
+import type { ComponentType, RefAttributes } from "react";
+import type { TextInput, TextInputProps } from "react-native";
 import type { Billing } from "./billing";
 
 /** Keeps one secret across restarts. */
@@ -42,6 +43,10 @@ export interface Device {
   httpAdapter?: AxiosAdapter;
   vault: Vault;
   SignInView: ComponentType<SignInViewProps>;
+  /** A multiline input that grows with its content, which it takes as styled `children`. */
+  RichTextInput: ComponentType<TextInputProps & RefAttributes<TextInput>>;
+  /** An input that moves its bottom sheet above the keyboard. */
+  SheetTextInput: ComponentType<TextInputProps>;
   billing: Billing;
   push: Push;
   sharing: Sharing;

@@ -1,3 +1,6 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { cssInterop } from "nativewind";
+import { TextInput } from "react-native";
 import type { Device } from "./device";
 import { expoPush } from "./expo-push";
 import { secureVault } from "./secure-vault";
@@ -8,6 +11,8 @@ import { systemSharing } from "./system-sharing";
 export const phoneDevice: Omit<Device, "apiUrl" | "billing"> = {
   vault: secureVault,
   SignInView: SignInWebView,
+  RichTextInput: TextInput,
+  SheetTextInput: cssInterop(BottomSheetTextInput, { className: "style" }),
   push: expoPush,
   sharing: systemSharing,
 };

@@ -1,8 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
-import { stackOptions } from "../../components/layout/covering";
 
 /** These screens are open to a member who hasn't sworn yet, too. */
 export default function AccountLayout(): ReactNode {
-  return <Stack screenOptions={stackOptions} />;
+  return <Stack screenOptions={{ headerShown: false }} />;
 }

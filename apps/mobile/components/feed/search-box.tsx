@@ -32,7 +32,7 @@ export function SearchBox({ onSearch }: { onSearch(query: string): void }): Reac
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
-          className="min-w-0 flex-1 py-3 font-regular text-[16px] text-ink web:outline-none"
+          className="min-w-0 flex-1 py-3 font-regular text-[16px] text-ink"
         />
         {value !== "" && (
           <IconButton

@@ -1,19 +1,14 @@
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { checkText, type TextRule } from "@isego/contract";
 import { clsx } from "clsx";
-import { cssInterop } from "nativewind";
 import type { ReactNode } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
-import { Platform, TextInput, View, type TextInputProps } from "react-native";
+import { TextInput, View, type TextInputProps } from "react-native";
 import { explainField } from "../../lib/explain";
+import { useRuntime } from "../../providers/runtime-provider";
 import { useColours } from "../../providers/theme-provider";
 import { Text } from "../ui/text";
 import { Counter } from "./counter";
 import { FieldError } from "./field-error";
-
-// The sheet's own input lifts the sheet over the keyboard. It needs a phone to work.
-const SheetInput =
-  Platform.OS === "web" ? TextInput : cssInterop(BottomSheetTextInput, { className: "style" });
 
 interface Props<Values extends FieldValues, Checked> extends Pick<
   TextInputProps,
@@ -40,7 +35,8 @@ export function TextField<Values extends FieldValues, Checked>({
     fieldState: { error },
   } = useController({ control, name });
   const { length, fault } = checkText(value, rule);
-  const Input = inSheet ? SheetInput : TextInput;
+  const { SheetTextInput } = useRuntime().device;
+  const Input = inSheet ? SheetTextInput : TextInput;
 
   // "Too short" waits for a try at sending: every text starts out that way.
   const shownFault = fault && (error || length >= rule.min) ? explainField(fault, rule) : null;
@@ -64,7 +60,7 @@ export function TextField<Values extends FieldValues, Checked>({
         textAlignVertical={rule.oneLine ? "center" : "top"}
         placeholderTextColor={useColours()["ink-faint"]}
         className={clsx(
-          "rounded-field border bg-raised px-3.5 py-3 font-regular text-[16px] text-ink web:outline-none",
+          "rounded-field border bg-raised px-3.5 py-3 font-regular text-[16px] text-ink",
           rule.oneLine ? "min-h-12" : "min-h-20",
           message ? "border-danger" : "border-line focus:border-accent",
         )}

@@ -9,7 +9,6 @@ import { useHeldLink } from "../../hooks/use-held-link";
 import { useArrivals } from "../../lib/navigation";
 import { useRuntime } from "../../providers/runtime-provider";
 import { SheetHost } from "../overlay/sheet-host";
-import { stackOptions } from "./covering";
 import { PendingBody } from "./not-loaded";
 import { Screen } from "./screen";
 
@@ -47,7 +46,7 @@ export function Gates(): ReactNode {
   return (
     <MeContext value={me}>
       <SheetHost>
-        <Stack screenOptions={stackOptions}>
+        <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={sworn}>
             <Stack.Screen name="(member)" />
           </Stack.Protected>

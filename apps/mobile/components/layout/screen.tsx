@@ -8,7 +8,6 @@ import { goBack } from "../../lib/navigation";
 import { IconButton } from "../ui/icon-button";
 import { Text } from "../ui/text";
 import { Banners } from "./banners";
-import { Coverable } from "./covering";
 
 interface Props {
   title?: string;
@@ -44,36 +43,34 @@ export function Screen({
   const { top, bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <Coverable className="flex-1">
-      <KeyboardAvoidingView
-        enabled={aboveKeyboard}
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        style={{ flex: 1, paddingTop: top }}
-      >
-        <View className="min-h-16 w-full max-w-column flex-row items-center gap-2 self-center px-4 py-2">
-          <View className="min-w-11 grow items-start">{start}</View>
-          {title !== undefined && (
-            <Text
-              role="heading"
-              variant="heading"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
-              className="shrink text-center"
-            >
-              {title}
-            </Text>
-          )}
-          <View className="min-w-11 grow items-end">{end}</View>
-        </View>
-        {isFocused && <Banners />}
-        <View className="w-full max-w-column flex-1 self-center">{children}</View>
-        {Boolean(footer) && (
-          <View className="shrink bg-card" style={{ paddingBottom: bottom }}>
-            <View className="w-full max-w-column shrink gap-2 self-center px-4 py-3">{footer}</View>
-          </View>
+    <KeyboardAvoidingView
+      enabled={aboveKeyboard}
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={{ flex: 1, paddingTop: top }}
+    >
+      <View className="min-h-16 w-full max-w-column flex-row items-center gap-2 self-center px-4 py-2">
+        <View className="min-w-11 grow items-start">{start}</View>
+        {title !== undefined && (
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            className="shrink text-center"
+          >
+            {title}
+          </Text>
         )}
-      </KeyboardAvoidingView>
-    </Coverable>
+        <View className="min-w-11 grow items-end">{end}</View>
+      </View>
+      {isFocused && <Banners />}
+      <View className="w-full max-w-column flex-1 self-center">{children}</View>
+      {Boolean(footer) && (
+        <View className="shrink bg-card" style={{ paddingBottom: bottom }}>
+          <View className="w-full max-w-column shrink gap-2 self-center px-4 py-3">{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
   );
 }

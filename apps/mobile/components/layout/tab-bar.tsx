@@ -11,7 +11,6 @@ import { CountBadge } from "../ui/count-badge";
 import { Icon } from "../ui/icon";
 import { Press } from "../ui/press";
 import { Text } from "../ui/text";
-import { Coverable } from "./covering";
 
 const tabs = [
   { route: "index", name: "feed", icon: "home" },
@@ -36,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   }
 
   return (
-    <Coverable className="border-t border-raised bg-card" style={{ paddingBottom: insets.bottom }}>
+    <View className="border-t border-raised bg-card" style={{ paddingBottom: insets.bottom }}>
       <View className="w-full max-w-column flex-row self-center pe-4 ps-1">
         <View role="tablist" className="flex-1 flex-row">
           {tabs.map(({ route, name, icon }) => {
@@ -84,6 +83,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           <Icon name="edit" size={26} tone="accent-contrast" />
         </Press>
       </View>
-    </Coverable>
+    </View>
   );
 }

@@ -39,12 +39,7 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = "body", tone = "ink", className, ...props }: Props): ReactNode {
-  return (
-    <NativeText
-      className={clsx("web:min-w-0", variants[variant], tones[tone], className)}
-      {...props}
-    />
-  );
+  return <NativeText className={clsx(variants[variant], tones[tone], className)} {...props} />;
 }
 
 /** A run inside a `Text`, which takes its size from it. */

@@ -1,9 +1,10 @@
 import { clsx } from "clsx";
 import type { ReactNode, Ref } from "react";
-import { Platform, ScrollView, TextInput, type TextInputProps } from "react-native";
-import { shownText, type Segment } from "../../lib/text/segments";
+import type { TextInput, TextInputProps } from "react-native";
+import type { Segment } from "../../lib/text/segments";
+import { useRuntime } from "../../providers/runtime-provider";
 import { useColours } from "../../providers/theme-provider";
-import { Span, Text } from "../ui/text";
+import { Span } from "../ui/text";
 
 export interface StyledInputProps extends Pick<
   TextInputProps,
@@ -16,9 +17,9 @@ export interface StyledInputProps extends Pick<
   className: string;
 }
 
-const sizes = { lead: "text-lead", body: "text-body" };
+const fontSizeClasses = { lead: "text-lead", body: "text-body" };
 
-/** A field that grows with its text and shows mentions in colour. */
+/** A multiline input that renders `segments`, with the mentions in the accent colour. */
 export function StyledInput({
   label,
   segments,
@@ -26,46 +27,28 @@ export function StyledInput({
   className,
   ...props
 }: StyledInputProps): ReactNode {
-  const shared = {
-    ...props,
-    "aria-label": label,
-    multiline: true,
-    placeholderTextColor: useColours()["ink-faint"],
-  };
-  const type = clsx("p-0 font-regular", sizes[size]);
-  const runs = segments.map(({ kind, shown }, index) =>
-    kind === "mention" ? (
-      <Span key={index} className="text-accent-ink">
-        {shown}
-      </Span>
-    ) : (
-      shown
-    ),
-  );
-
-  if (Platform.OS !== "web") {
-    return (
-      <TextInput {...shared} textAlignVertical="top" className={clsx(type, "text-ink", className)}>
-        <Span>{runs}</Span>
-      </TextInput>
-    );
-  }
-
-  // A browser's field neither grows nor takes styled runs, so it lies unseen over a copy that does.
+  const { RichTextInput } = useRuntime().device;
+  const colours = useColours();
   return (
-    <ScrollView className={className} contentContainerClassName="grow">
-      <Text aria-hidden variant={size}>
-        {runs}
-        {"\u200B"}
-      </Text>
-      <TextInput
-        {...shared}
-        value={shownText(segments)}
-        className={clsx(
-          type,
-          "absolute inset-0 overflow-hidden text-transparent web:caret-accent web:outline-none",
+    <RichTextInput
+      {...props}
+      multiline
+      aria-label={label}
+      placeholderTextColor={colours["ink-faint"]}
+      textAlignVertical="top"
+      className={clsx("p-0 font-regular text-ink", fontSizeClasses[size], className)}
+    >
+      <Span>
+        {segments.map(({ kind, shown }, index) =>
+          kind === "mention" ? (
+            <Span key={index} className="text-accent-ink">
+              {shown}
+            </Span>
+          ) : (
+            shown
+          ),
         )}
-      />
-    </ScrollView>
+      </Span>
+    </RichTextInput>
   );
 }
