@@ -56,6 +56,7 @@ export const de: Translations = {
     emptyHint: "Ihre Beiträge erscheinen hier, die neuesten zuerst.",
     recentlyActive: "Zuletzt aktiv",
     end: "Das war alles",
+    showNewest: "Zu den neuesten Beiträgen",
     newPosts_one: "{{count}} neuer Beitrag",
     newPosts_other: "{{count}} neue Beiträge",
     manyNewPosts: "{{n}}+ neue Beiträge",

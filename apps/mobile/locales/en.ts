@@ -50,6 +50,7 @@ export const en = {
     emptyHint: "Their posts appear here, newest first.",
     recentlyActive: "Recently active",
     end: "That’s everything",
+    showNewest: "Go to the newest posts",
     newPosts_one: "{{count}} new post",
     newPosts_other: "{{count}} new posts",
     manyNewPosts: "{{n}}+ new posts",

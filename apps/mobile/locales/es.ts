@@ -53,6 +53,7 @@ export const es: WithMany<Translations> = {
     emptyHint: "Sus publicaciones aparecen aquí, las más recientes primero.",
     recentlyActive: "Con actividad reciente",
     end: "Eso es todo",
+    showNewest: "Ir a las publicaciones más recientes",
     newPosts_one: "{{count}} publicación nueva",
     newPosts_many: "{{count}} de publicaciones nuevas",
     newPosts_other: "{{count}} publicaciones nuevas",

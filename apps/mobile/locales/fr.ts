@@ -57,6 +57,7 @@ export const fr: WithMany<Translations> = {
     emptyHint: "Leurs publications apparaissent ici, les plus récentes d’abord.",
     recentlyActive: "Actifs récemment",
     end: "Vous avez tout vu",
+    showNewest: "Aller aux publications les plus récentes",
     newPosts_one: "{{count}} nouvelle publication",
     newPosts_many: "{{count}} de nouvelles publications",
     newPosts_other: "{{count}} nouvelles publications",

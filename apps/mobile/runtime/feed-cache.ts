@@ -5,11 +5,16 @@ import { keys } from "./keys";
 import { refresh } from "./refresh";
 import type { Runtime } from "./start-runtime";
 
-// The Feed starts at the newest post that the member has let in. Newer ones wait behind a pill.
-
-export function feedHead(client: QueryClient): Post | undefined {
+/** The first post of the cached Feed. A refetch starts there, so newer posts never shift the list. */
+export function getFeedHead(client: QueryClient): Post | undefined {
   const [id] = client.getQueryData<IdPages>(keys.feed)?.pages.flatMap((page) => page.items) ?? [];
   return id ? entities.post.read(client, id) : undefined;
+}
+
+/** Whether the offline cache restored the Feed without its first pages. */
+export function isFeedTruncated(client: QueryClient): boolean {
+  const firstCursor = client.getQueryData<IdPages>(keys.feed)?.pageParams[0];
+  return Boolean(firstCursor);
 }
 
 export function fetchFeedTop({ api, queryClient }: Runtime): Promise<Page<string>> {
@@ -26,13 +31,16 @@ export function showFeedTop(client: QueryClient, top: Page<string>): void {
 /** The same, taking the reader up to it from wherever they are. */
 export function jumpToFeedTop({ queryClient, feedView }: Runtime, top: Page<string>): void {
   showFeedTop(queryClient, top);
-  feedView.setState(({ jumps }) => ({ placeId: null, jumps: jumps + 1 }));
+  feedView.setState(({ scrollResetCount }) => ({
+    anchorPostId: null,
+    scrollResetCount: scrollResetCount + 1,
+  }));
 }
 
 /** After a follow, join, mute or block. A reader who has scrolled down keeps their place. */
 export function reshapeFeed(runtime: Runtime): void {
   const { queryClient, feedView } = runtime;
-  const isAtTop = (): boolean => feedView.getState().placeId === null;
+  const isAtTop = (): boolean => feedView.getState().anchorPostId === null;
   const inPlace = (): void => refresh(queryClient, keys.feed, keys.feedTop);
   if (!isAtTop()) return inPlace();
   fetchFeedTop(runtime).then(

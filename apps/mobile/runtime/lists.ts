@@ -1,7 +1,7 @@
 import type { ApiClient, Page } from "@isego/contract";
 import type { QueryKey } from "@tanstack/react-query";
 import { entities, fetchIds, type Entity } from "./entities";
-import { feedHead } from "./feed-cache";
+import { getFeedHead } from "./feed-cache";
 import { keys } from "./keys";
 import { afterSummonsCheck } from "./refresh";
 import type { Runtime } from "./start-runtime";
@@ -34,7 +34,7 @@ const proposals = idsOf(entities.proposal);
 /** Every paged list that the app shows. `usePaged` reads one. */
 export const lists = {
   feed: posts(keys.feed, (api, cursor, { queryClient }) =>
-    api.listFeed({ cursor, until: feedHead(queryClient)?.createdAt }),
+    api.listFeed({ cursor, until: getFeedHead(queryClient)?.createdAt }),
   ),
   discover: posts(keys.discover, (api, cursor) => api.listDiscover({ cursor })),
   saved: posts(keys.posts("saved"), (api, cursor) => api.listSavedPosts({ cursor })),

@@ -1,14 +1,20 @@
 import { createStore, type StoreApi } from "zustand";
 
 interface FeedView {
-  /** The post that the member is reading, or null at the top. */
-  placeId: string | null;
-  /** Rises each time that the reader is to be taken to the top. */
-  jumps: number;
+  /** The first visible post, or null while the list is scrolled to its top. */
+  anchorPostId: string | null;
+  /** Incremented to remount the list at its top. */
+  scrollResetCount: number;
+  /** `createdAt` of the Feed's newest post when the offline cache was saved. */
+  restoredHeadCreatedAt: string | null;
 }
 
 export type FeedViewStore = StoreApi<FeedView>;
 
 export function createFeedViewStore(): FeedViewStore {
-  return createStore<FeedView>(() => ({ placeId: null, jumps: 0 }));
+  return createStore<FeedView>(() => ({
+    anchorPostId: null,
+    scrollResetCount: 0,
+    restoredHeadCreatedAt: null,
+  }));
 }

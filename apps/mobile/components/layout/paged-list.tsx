@@ -21,8 +21,8 @@ interface Props<Item> extends Pick<
   endLine?: string;
   /** No gap between rows. */
   joined?: boolean;
-  /** Hears which item is at the top of the view: null at the list's very top. */
-  onPlace?(item: Item | null): void;
+  /** Called on scroll with the first visible item, or with null at the top of the list. */
+  onAnchorChange?(item: Item | null): void;
   listRef?: RefObject<FlashListRef<Item> | null>;
 }
 
@@ -45,7 +45,7 @@ export function PagedList<Item extends ListItem>({
   empty,
   endLine,
   joined,
-  onPlace,
+  onAnchorChange,
   listRef,
   ...props
 }: Props<Item>): ReactNode {
@@ -74,7 +74,7 @@ export function PagedList<Item extends ListItem>({
       onScroll={({ nativeEvent }) => {
         const isAtTop = nativeEvent.contentOffset.y < TOP_SLACK;
         setAtTop(isAtTop);
-        onPlace?.(
+        onAnchorChange?.(
           isAtTop ? null : (list.items?.[ref.current?.getFirstVisibleIndex() ?? 0] ?? null),
         );
       }}

@@ -3,7 +3,13 @@ import { useIsFocused } from "expo-router";
 import { useStore } from "zustand";
 import { useRuntime } from "../../providers/runtime-provider";
 import { entities } from "../../runtime/entities";
-import { feedHead, fetchFeedTop, jumpToFeedTop, showFeedTop } from "../../runtime/feed-cache";
+import {
+  fetchFeedTop,
+  getFeedHead,
+  isFeedTruncated,
+  jumpToFeedTop,
+  showFeedTop,
+} from "../../runtime/feed-cache";
 import { keys } from "../../runtime/keys";
 import { lists } from "../../runtime/lists";
 import { usePaged, type Paged } from "../data/use-paged";
@@ -11,10 +17,14 @@ import { usePaged, type Paged } from "../data/use-paged";
 const NEW_POSTS_POLL_MS = 30_000;
 
 export interface Feed extends Paged<string> {
-  jumps: number;
-  /** The post that was being read, or null at the top. */
-  readPlace(): string | null;
-  keepPlace(postId: string | null): void;
+  scrollResetCount: number;
+  /** The offline cache restored the Feed without its first pages. */
+  isTruncated: boolean;
+  /** Replaces the list with its first page and scrolls to the top. */
+  loadFirstPage(): Promise<void>;
+  /** The first visible post, or null while the list is scrolled to its top. */
+  getAnchorPostId(): string | null;
+  setAnchorPostId(postId: string | null): void;
 }
 
 export function useFeed(): Feed {
@@ -25,24 +35,26 @@ export function useFeed(): Feed {
   return {
     ...list,
     refetch: async () => showFeedTop(queryClient, await fetchFeedTop(runtime)),
-    jumps: useStore(feedView, ({ jumps }) => jumps),
-    readPlace: () => feedView.getState().placeId,
-    keepPlace: (placeId) => feedView.setState({ placeId }),
+    scrollResetCount: useStore(feedView, (state) => state.scrollResetCount),
+    isTruncated: isFeedTruncated(queryClient),
+    loadFirstPage: async () => jumpToFeedTop(runtime, await fetchFeedTop(runtime)),
+    getAnchorPostId: () => feedView.getState().anchorPostId,
+    setAnchorPostId: (anchorPostId) => feedView.setState({ anchorPostId }),
   };
 }
 
 interface NewPosts {
   count: number;
-  /** There are more than one page shows. */
-  andMore: boolean;
-  show(): void;
+  /** `count` covers only the first page, and the next page may hold more. */
+  hasMore: boolean;
+  showPosts(): void;
 }
 
-/** The posts that have come since the newest of `shownIds`. */
+/** Polls for posts that are newer than any that the Feed has loaded. */
 export function useNewPosts(shownIds: string[]): NewPosts {
   const runtime = useRuntime();
-  const { queryClient } = runtime;
-  const { data: top } = useQuery({
+  const { queryClient, feedView } = runtime;
+  const { data: firstPage } = useQuery({
     queryKey: keys.feedTop,
     queryFn: () => fetchFeedTop(runtime),
     enabled: useIsFocused(),
@@ -50,14 +62,19 @@ export function useNewPosts(shownIds: string[]): NewPosts {
     refetchInterval: NEW_POSTS_POLL_MS,
   });
 
-  const since = feedHead(queryClient)?.createdAt ?? "";
-  const fresh = top?.items.filter((id) => {
+  const headCreatedAt = getFeedHead(queryClient)?.createdAt ?? "";
+  const restoredHeadCreatedAt = feedView.getState().restoredHeadCreatedAt ?? "";
+  function isNewPost(id: string): boolean {
     const post = entities.post.read(queryClient, id);
-    return post && post.state !== "deleted" && post.createdAt >= since && !shownIds.includes(id);
-  });
+    if (!post || post.state === "deleted" || shownIds.includes(id)) return false;
+    if (isFeedTruncated(queryClient)) return post.createdAt > restoredHeadCreatedAt;
+    return post.createdAt >= headCreatedAt;
+  }
+
+  const count = firstPage?.items.filter(isNewPost).length ?? 0;
   return {
-    count: fresh?.length ?? 0,
-    andMore: Boolean(top?.nextCursor) && fresh?.length === top?.items.length,
-    show: () => top && jumpToFeedTop(runtime, top),
+    count,
+    hasMore: Boolean(firstPage?.nextCursor) && count === firstPage?.items.length,
+    showPosts: () => firstPage && jumpToFeedTop(runtime, firstPage),
   };
 }

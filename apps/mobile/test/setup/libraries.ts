@@ -47,16 +47,10 @@ jest.mock("expo-secure-store", () => ({
   deleteItemAsync: async (key: string) => mockPhone.keychain.delete(key),
 }));
 
-// FlashList draws only the rows that it measures as in view.
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
-  const sized = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...mockFrom("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-    measureParentSize: sized(844),
-    measureFirstChildLayout: sized(844),
-    measureItemLayout: sized(150),
-  };
-});
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...mockFrom("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  ...mockFrom("./list-layout"),
+}));
 
 jest.mock("../../modules/store-billing", () => ({
   storeBillingModule: {

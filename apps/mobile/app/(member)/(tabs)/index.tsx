@@ -12,7 +12,7 @@ export default function FeedScreen(): ReactNode {
     <TabScreen title={t("tabs.feed")}>
       {feed.items && <NewPostsPill shownIds={feed.items} />}
       {/* A new list starts at its top. Scrolling there would race with the new rows. */}
-      <FeedList key={feed.jumps} feed={feed} />
+      <FeedList key={feed.scrollResetCount} feed={feed} />
     </TabScreen>
   );
 }

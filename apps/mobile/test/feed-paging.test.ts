@@ -1,0 +1,84 @@
+import { pageSize } from "@isego/contract";
+import { FakeApi, type FakeMember } from "@isego/dev/stand-ins/fake-api/fake-api";
+import { beforeEach, describe, it, jest } from "@jest/globals";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { expectGone, expectShown, moveTo, openApp, settle, tap } from "./app";
+import { ROW_HEIGHT, VIEWPORT } from "./setup/list-layout";
+
+let api: FakeApi, reader: FakeMember, author: FakeMember;
+
+beforeEach(async () => {
+  api = new FakeApi();
+  reader = api.member("Mara Lind");
+  author = api.member("Teo Ruiz");
+  await reader.follow({ id: author.id });
+});
+
+/** Creates "Post 1." to "Post <postCount>.", one second apart. */
+async function createPosts(postCount: number) {
+  for (let number = 1; number <= postCount; number += 1) {
+    jest.setSystemTime(Date.now() + 1000);
+    await author.createPost({ text: `Post ${number}.` });
+  }
+}
+
+/** Scrolls one page at a time, so that each page is loaded before the list reaches it. */
+async function scrollPastPages(pageCount: number) {
+  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
+    const contentHeight = pageNumber * pageSize.default * ROW_HEIGHT;
+    fireEvent.scroll(screen.getAllByRole("article")[0], {
+      nativeEvent: {
+        contentOffset: { x: 0, y: contentHeight - VIEWPORT.height },
+        contentSize: { width: VIEWPORT.width, height: contentHeight },
+        layoutMeasurement: VIEWPORT,
+      },
+    });
+    await settle();
+  }
+}
+
+async function closeApp() {
+  await moveTo("background");
+  screen.unmount();
+}
+
+describe("after a restart below the pages that the offline cache can hold", () => {
+  beforeEach(async () => {
+    await createPosts(500);
+    await openApp(api, reader);
+    await scrollPastPages(15);
+    await closeApp();
+  });
+
+  it("does not count the omitted posts as new", async () => {
+    await openApp(api, reader);
+
+    expectGone(/new posts?$/);
+  });
+
+  it("does not count the omitted posts as new after a second restart", async () => {
+    await openApp(api, reader);
+    await closeApp();
+
+    await openApp(api, reader);
+
+    expectGone(/new posts?$/);
+  });
+
+  it("counts a post that was created while the app was closed", async () => {
+    await author.createPost({ text: "Written overnight." });
+
+    await openApp(api, reader);
+
+    expectShown("1 new post");
+  });
+
+  it("loads the first page from the button above the list", async () => {
+    await openApp(api, reader);
+
+    await tap("Go to the newest posts");
+
+    expectShown("Post 500.");
+    expectGone("Go to the newest posts");
+  });
+});
