@@ -11,8 +11,9 @@
   visibility: hidden;
 }
 
-/* Yoga shrinks a `Text` below the width of its longest word; CSS flexbox does not. */
-[dir] {
+/* Yoga's defaults for a `Text`, which react-native-web applies only to a `View`. */
+:where([dir]) {
+  flex-shrink: 0;
   min-width: 0;
 }
 
