@@ -1,6 +1,7 @@
 import type { TestMember } from "@isego/dev/testing/test-server";
 import { expect, test } from "./support/fixtures";
-import { neighbours, openSettings } from "./support/steps";
+import type { Phone } from "./support/phone";
+import { loseNextAnswer, neighbours, openSettings } from "./support/steps";
 
 async function spaceWithProposal(citizen: TestMember) {
   const space = await citizen.createSpace({ name: "Schools" });
@@ -159,4 +160,39 @@ test("a Citizen runs a Space, proposes, votes, changes the vote and hears the re
   await phone.page.goto("/notifications");
   await phone.tap(/A Proposal has its result/);
   await phone.sees("Most votes: Lime");
+});
+
+test.describe("a Proposal that is sent again after a lost response", () => {
+  let phone: Phone;
+
+  test.beforeEach(async ({ server, open }) => {
+    const citizen = await server.citizen();
+    const space = await citizen.createSpace({ name: "Parks" });
+    phone = await open(citizen, `/space/${space.id}/propose`);
+    await loseNextAnswer(phone, /\/proposals$/);
+    await phone.field("Title").fill("Which trees?");
+    await phone.field("Option 1").fill("Oak");
+    await phone.field("Option 2").fill("Lime");
+    await phone.tap("Put it to the vote");
+    await phone.sees("Try again when online");
+  });
+
+  test("keeps a changed title as a draft", async () => {
+    await phone.field("Title").fill("Which shrubs?");
+
+    await phone.tap("Put it to the vote");
+
+    await phone.sees(/^Your first version had already been sent/);
+    await expect(phone.field("Title")).toHaveValue("Which shrubs?");
+  });
+
+  test("keeps a changed duration as a draft", async () => {
+    await phone.tap("Voting lasts: 7 days");
+    await phone.radio("1 hour").click();
+
+    await phone.tap("Put it to the vote");
+
+    await phone.sees(/^Your first version had already been sent/);
+    await expect(phone.button("Voting lasts: 1 hour")).toBeVisible();
+  });
 });

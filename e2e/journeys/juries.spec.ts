@@ -56,7 +56,8 @@ test("three reports, a statement and a jury's vote end in a hidden post", async 
   await jurors.tab("Discover").click();
   await jurors.seesNo(insult);
   await jurors.tab("Jury, 1 summons").click();
-  await jurors.tap(/47 h left/);
+  // The countdown reads 48 h until its first 30-second tick.
+  await jurors.tap(/4[78] h left/);
   await jurors.sees("I was angry.");
   await jurors.sees("Calls the neighbours idiots.");
   await jurors.seesNo(/Jon Adeyo|Ana Ruiz/);
@@ -80,6 +81,7 @@ test("three reports, a statement and a jury's vote end in a hidden post", async 
 
   await authors.page.reload();
   await authors.sees("Verdict: Hide content");
+  await authors.sees("Your text is hidden from everyone but you.");
   await reporters[0].page.goto("/notifications");
   await reporters[0].tap(/The case you reported has closed/);
   await reporters[0].sees("5 × Hide content");
@@ -120,6 +122,25 @@ test("a report's note survives a failure, can't be sent twice, and can be after 
   await fillReport(phone);
   await phone.tap("Done");
   await phone.sees("Waiting");
+});
+
+test("deleting a post under review warns that the case continues", async ({ server, open }) => {
+  const { author, id, path } = await insultingPost(server);
+  for (let count = 0; count < 3; count += 1) {
+    const reporter = await server.visitor();
+    await reporter.createReport({
+      targetType: "post",
+      targetId: id,
+      articleCode: "C1",
+      note: "Calls the neighbours idiots.",
+    });
+  }
+  const phone = await open(author, path);
+
+  await phone.tap("Post options");
+  await phone.tap("Delete");
+
+  await phone.sees(/the case goes on/);
 });
 
 test("Acceptance check 10: Suspension", async ({ server, open }) => {

@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { neighbours, openSettings } from "./support/steps";
+import { fillFeed, holdCalls, neighbours, openSettings } from "./support/steps";
 
 test("three members follow, reply, mention, block and report", async ({ server, open }) => {
   const [ana, ben, cai] = await Promise.all(
@@ -72,6 +72,27 @@ test("muting clears the Feed and folds comments, until it is undone", async ({ s
     await expect(phone.heading(screen)).toBeVisible();
   }
   await phone.sees("A tiresome post.");
+});
+
+test("muting clears the Feed when it is scrolled during a slow refetch", async ({
+  server,
+  open,
+}) => {
+  const { noor, mara } = await neighbours(server);
+  await fillFeed(server, noor, 40);
+  await mara.createPost({ text: "A tiresome post." });
+  const phone = await open(noor);
+  await phone.item("A tiresome post.").tap("Post options");
+  const releaseFeedRequests = await holdCalls(phone, /\/feed/);
+  await phone.tap("Mute Mara Lind");
+  await phone.seesNo("Copy text");
+  await phone.scrollTo(phone.text("Post 12."));
+
+  releaseFeedRequests();
+
+  await phone.scrollTo(phone.text("Post 1."));
+  await phone.scrollTo(phone.text("Post 40."), -2000);
+  await phone.seesNo("A tiresome post.");
 });
 
 test("a member edits their profile and follows back from the list", async ({ server, open }) => {

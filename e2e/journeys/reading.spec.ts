@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { fillFeed, neighbours } from "./support/steps";
+import { fillFeed, neighbours, returnToApp } from "./support/steps";
 
 test("the empty Feed offers members and Spaces until the member leaves it", async ({
   server,
@@ -65,6 +65,27 @@ test("the reading place survives, and new posts wait behind a pill", async ({ se
   await phone.seesNo(/new posts?$/);
 });
 
+test("a restart restores the scroll position when the offline cache omits the first page", async ({
+  server,
+  open,
+}) => {
+  const { noor, mara } = await neighbours(server);
+  await fillFeed(server, noor, 25);
+  // A page of these posts exceeds the size limit of the offline cache.
+  const oversizedText = `${"\n.".repeat(20)}${"👨‍👩‍👧‍👦".repeat(1500)}`;
+  for (let count = 0; count < 30; count += 1) await mara.createPost({ text: oversizedText });
+  const phone = await open(noor);
+  const anchorPost = phone.text("Post 12.");
+  await phone.scrollTo(anchorPost);
+  await anchorPost.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await returnToApp(phone);
+  await expect.poll(phone.stored).toContain("Post 12.");
+
+  await phone.page.reload();
+
+  await expect(anchorPost).toBeInViewport();
+});
+
 test("a post that was deleted meanwhile leaves the cached Feed", async ({ server, open }) => {
   const { noor, mara } = await neighbours(server);
   await mara.createPost({ text: "This stays." });
@@ -95,7 +116,7 @@ test("search finds posts, members and Spaces, in any script", async ({ server, o
   await phone.tab("Spaces").first().click();
   await expect(phone.button("Join: Écoles")).toBeVisible();
   await box.fill("zeppelin");
-  await phone.sees("Nothing found");
+  await phone.sees("No Spaces found");
 });
 
 test("a card folds long text, sets each paragraph's direction and keeps markup as text", async ({

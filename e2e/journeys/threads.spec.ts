@@ -150,3 +150,28 @@ test("what was typed stays within reach when its post is deleted", async ({ serv
   await expect(phone.heading("Feed")).toBeVisible();
   await phone.seesNo("The bridge should reopen.");
 });
+
+test("a long comment is collapsed until Show more is tapped", async ({ server, open }) => {
+  const { noor, say, path } = await conversation(server);
+  await say(`${"A line.\n".repeat(30)}The last line.`);
+  const phone = await open(noor, path);
+  await phone.sees("Show more");
+  await phone.seesNo("The last line.");
+
+  await phone.tap("Show more");
+
+  await phone.sees("The last line.");
+});
+
+test("a reply to a deleted comment explains why it was refused", async ({ server, open }) => {
+  const { noor, mara, say, path } = await conversation(server);
+  const commentId = await say("Alpha.");
+  const phone = await open(noor, path);
+  await phone.tap("Reply to Mara Lind");
+  await phone.field("Add a comment").fill("A careful answer.");
+  await mara.deleteComment({ id: commentId });
+
+  await phone.tap("Send");
+
+  await phone.sees(/^The comment you are replying to is no longer there/);
+});

@@ -2,7 +2,6 @@ import {
   checkText,
   memberText,
   mention,
-  mentionToken,
   type Author,
   type CheckedText,
   type TextRule,
@@ -12,7 +11,7 @@ import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps } from "react-native";
 import { z } from "zod";
 import { explainField } from "../lib/explain";
-import { applyEdit, openMentionAt, replaceShown } from "../lib/text/mention-editing";
+import { applyEdit, insertMention, openMentionAt } from "../lib/text/mention-editing";
 import { segmentsOf, type Segment, type Writing } from "../lib/text/segments";
 
 interface WritingField extends CheckedText {
@@ -55,7 +54,7 @@ export function useWriting(
         setCaret(0);
         input.current?.focus();
         onChange({
-          text: replaceShown(segments, open, `${mentionToken(id)} `),
+          text: insertMention(segments, open, id),
           mentions: [...writing.mentions, { id, displayName }],
         });
       },

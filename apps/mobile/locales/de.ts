@@ -53,7 +53,7 @@ export const de: Translations = {
   },
   feed: {
     empty: "Folge Mitgliedern oder tritt einem Raum bei",
-    emptyHint: "Ihre Beiträge erscheinen hier, die neuesten zuerst.",
+    emptyHint: "Deren Beiträge erscheinen hier, die neuesten zuerst.",
     recentlyActive: "Zuletzt aktiv",
     end: "Das war alles",
     showNewest: "Zu den neuesten Beiträgen",
@@ -65,8 +65,12 @@ export const de: Translations = {
     label: "Suchen",
     clear: "Suche leeren",
     scopes: { posts: "Beiträge", members: "Mitglieder", spaces: "Räume" },
-    nothing: "Nichts gefunden",
-    nothingHint: "Versuche es mit weniger oder anderen Wörtern.",
+    noResults: {
+      posts: "Keine Beiträge gefunden",
+      members: "Keine Mitglieder gefunden",
+      spaces: "Keine Räume gefunden",
+    },
+    noResultsHint: "Versuche es mit anderen Wörtern oder oben mit einem anderen Reiter.",
     latest: "Das Neueste von allen",
     noPosts: "Noch hat niemand etwas geschrieben",
     noPostsHint: "Mach den Anfang: Tippe auf den Stift.",
@@ -92,6 +96,8 @@ export const de: Translations = {
     delete: "Löschen",
     deleteTitle: { post: "Diesen Beitrag löschen?", comment: "Diesen Kommentar löschen?" },
     deleteHint: "Der Text verschwindet endgültig. Was andere darunter geschrieben haben, bleibt.",
+    deleteUnderReviewHint:
+      "Andere sehen den Text nicht mehr, aber der Fall läuft weiter: Die Jury behält eine Kopie, bis sie entschieden hat.",
   },
   post: {
     title: "Beitrag",
@@ -127,6 +133,7 @@ export const de: Translations = {
     mention: "{{name}} erwähnen, {{about}}",
   },
   draft: {
+    sent: "Gesendet",
     sentEarlier: "Deine erste Fassung war schon gesendet. Deine Änderungen sind noch da.",
     saved: "Entwurf auf dem Handy gesichert",
     failed: "Der Entwurf ließ sich nicht sichern. Gib Speicher auf diesem Handy frei.",
@@ -146,6 +153,8 @@ export const de: Translations = {
     reply: "Antworten",
     replyTo: "{{name}} antworten",
     replyingTo: "Antwort an {{name}}",
+    targetRemoved:
+      "Der Kommentar, auf den du antwortest, ist nicht mehr da. Tippe auf ×, um stattdessen den Beitrag zu kommentieren.",
     cancelReply: "Nicht mehr antworten",
     fold: "Einklappen",
     unfold_one: "{{count, number}} Antwort zeigen",
@@ -174,8 +183,8 @@ export const de: Translations = {
       followers_other: "Follower",
     },
     nobody: "Noch niemand",
-    followers: { title: "Follower", hint: "Wer diesem Mitglied folgt, erscheint hier." },
-    following: { title: "Folgt", hint: "Hier steht, wem dieses Mitglied folgt." },
+    followers: { title: "Follower", hint: "Follower erscheinen hier." },
+    following: { title: "Folgt", hint: "Gefolgte Mitglieder erscheinen hier." },
     sections: {
       posts: {
         title: "Beiträge",
@@ -337,6 +346,12 @@ export const de: Translations = {
       name: "Sperre für 7 Tage",
       effect: "Der Text wird ausgeblendet, und der Verfasser kann sieben Tage lang nur lesen.",
     },
+  },
+  verdictForAuthor: {
+    no_breach: "Dein Text bleibt stehen, und sonst geschieht nichts.",
+    hide: "Dein Text ist für alle außer dir ausgeblendet.",
+    warning: "Du wirst wegen des Verstoßes verwarnt. Dein Text bleibt stehen.",
+    suspend7: "Dein Text ist ausgeblendet, und du kannst sieben Tage lang nur lesen.",
   },
   statement: {
     confirmTitle: "Stellungnahme senden?",
@@ -540,8 +555,7 @@ export const de: Translations = {
       hint: "Sie stehen unter „Gelöschtes Mitglied“, außer du setzt das Häkchen.",
     },
     eraseText: "Auch den Text meiner Beiträge und Kommentare löschen",
-    storeReminder:
-      "Das Löschen deines Kontos beendet kein Abo. Kündige es im Store, sonst zahlst du weiter.",
+    storeReminder: "Falls du ein Abo hast, endet es nicht mit deinem Konto. Kündige es im Store.",
     confirm: "Konto in 30 Tagen löschen",
     banner: "Dein Konto wird am {{date}} gelöscht.",
     cancel: "Löschung abbrechen",
@@ -604,7 +618,8 @@ export const de: Translations = {
     suspended: "Eine Jury hat dich gesperrt, bis zum {{until}}. Lesen kannst du weiterhin.",
     citizen_required: "Das können nur Bürger.",
     membership_required: "Tritt zuerst diesem Raum bei.",
-    blocked: "Das geht nicht, solange zwischen euch eine Blockierung besteht.",
+    blocked:
+      "Solange zwischen euch eine Blockierung besteht, kannst du einem Mitglied nicht folgen oder antworten, es nicht erwähnen und nicht darauf reagieren.",
     forbidden: "Das kannst du hier nicht tun.",
     not_found: "Das ist nicht mehr da.",
     already_reported: "Du hast das schon gemeldet. Den Stand siehst du bei Meldungen.",

@@ -59,8 +59,8 @@ export const en = {
     label: "Search",
     clear: "Clear search",
     scopes: { posts: "Posts", members: "Members", spaces: "Spaces" },
-    nothing: "Nothing found",
-    nothingHint: "Try fewer or other words.",
+    noResults: { posts: "No posts found", members: "No members found", spaces: "No Spaces found" },
+    noResultsHint: "Try other words, or another tab above.",
     latest: "Latest from everyone",
     noPosts: "Nobody has posted yet",
     noPostsHint: "Be the first: tap the pencil.",
@@ -86,6 +86,8 @@ export const en = {
     delete: "Delete",
     deleteTitle: { post: "Delete this post?", comment: "Delete this comment?" },
     deleteHint: "Its text goes for good. What others wrote beneath it stays.",
+    deleteUnderReviewHint:
+      "Others will no longer see it, but the case goes on: the jury keeps a copy until it has decided.",
   },
   post: {
     title: "Post",
@@ -121,6 +123,7 @@ export const en = {
     mention: "Mention {{name}}, {{about}}",
   },
   draft: {
+    sent: "Sent",
     sentEarlier: "Your first version had already been sent. Your changes are still here.",
     saved: "Draft saved on this phone",
     failed: "The draft couldn’t be saved. Free some space on this phone.",
@@ -140,6 +143,8 @@ export const en = {
     reply: "Reply",
     replyTo: "Reply to {{name}}",
     replyingTo: "Replying to {{name}}",
+    targetRemoved:
+      "The comment you are replying to is no longer there. Tap × to comment on the post instead.",
     cancelReply: "Stop replying",
     fold: "Hide replies",
     unfold_one: "Show {{count, number}} reply",
@@ -168,8 +173,8 @@ export const en = {
       followers_other: "Followers",
     },
     nobody: "Nobody yet",
-    followers: { title: "Followers", hint: "Those who follow this member appear here." },
-    following: { title: "Following", hint: "Those whom this member follows appear here." },
+    followers: { title: "Followers", hint: "Followers appear here." },
+    following: { title: "Following", hint: "Followed members appear here." },
     sections: {
       posts: { title: "Posts", empty: "No posts yet", hint: "Posts appear here, newest first." },
       comments: {
@@ -310,6 +315,12 @@ export const en = {
       name: "7-day suspension",
       effect: "The text is hidden, and for seven days its author can read but not take part.",
     },
+  },
+  verdictForAuthor: {
+    no_breach: "Your text stays up, and nothing else happens.",
+    hide: "Your text is hidden from everyone but you.",
+    warning: "You are warned for breaking the charter. Your text stays up.",
+    suspend7: "Your text is hidden, and for seven days you can read but not take part.",
   },
   statement: {
     confirmTitle: "Send your statement?",
@@ -509,7 +520,7 @@ export const en = {
     },
     eraseText: "Also erase the text of my posts and comments",
     storeReminder:
-      "Deleting your account doesn’t stop a subscription. Cancel it in the store, or it will be charged again.",
+      "If you have a subscription, deleting your account doesn’t stop it. Cancel it in the store.",
     confirm: "Delete my account in 30 days",
     banner: "Your account will be deleted on {{date}}.",
     cancel: "Cancel deletion",
@@ -567,7 +578,8 @@ export const en = {
     suspended: "A jury has suspended you until {{until}}. You can still read.",
     citizen_required: "Only Citizens can do this.",
     membership_required: "Join this Space first.",
-    blocked: "You can’t do this while one of you has blocked the other.",
+    blocked:
+      "You can’t follow, answer, mention or react to a member while one of you has blocked the other.",
     forbidden: "You can’t do this here.",
     not_found: "This is no longer there.",
     already_reported: "You have already reported this. Follow it in My reports.",

@@ -63,8 +63,12 @@ export const es: WithMany<Translations> = {
     label: "Buscar",
     clear: "Borrar la búsqueda",
     scopes: { posts: "Publicaciones", members: "Miembros", spaces: "Espacios" },
-    nothing: "Sin resultados",
-    nothingHint: "Prueba con menos palabras, o con otras.",
+    noResults: {
+      posts: "No se encontraron publicaciones",
+      members: "No se encontraron miembros",
+      spaces: "No se encontraron Espacios",
+    },
+    noResultsHint: "Prueba con otras palabras, o con otra pestaña de arriba.",
     latest: "Lo último de todos",
     noPosts: "Nadie ha publicado aún",
     noPostsHint: "Empieza tú: toca el lápiz.",
@@ -91,6 +95,8 @@ export const es: WithMany<Translations> = {
     delete: "Eliminar",
     deleteTitle: { post: "¿Eliminar esta publicación?", comment: "¿Eliminar este comentario?" },
     deleteHint: "Su texto desaparece para siempre. Lo que otros escribieron debajo se queda.",
+    deleteUnderReviewHint:
+      "Los demás dejarán de verlo, pero el caso sigue: el jurado conserva una copia hasta que decida.",
   },
   post: {
     title: "Publicación",
@@ -126,6 +132,7 @@ export const es: WithMany<Translations> = {
     mention: "Mencionar a {{name}}, {{about}}",
   },
   draft: {
+    sent: "Enviado",
     sentEarlier: "Tu primera versión ya se había enviado. Tus cambios siguen aquí.",
     saved: "Borrador guardado en el teléfono",
     failed: "No se pudo guardar el borrador. Libera espacio en este teléfono.",
@@ -146,6 +153,8 @@ export const es: WithMany<Translations> = {
     reply: "Responder",
     replyTo: "Responder a {{name}}",
     replyingTo: "En respuesta a {{name}}",
+    targetRemoved:
+      "El comentario al que respondes ya no está. Toca × para comentar la publicación.",
     cancelReply: "Dejar de responder",
     fold: "Ocultar respuestas",
     unfold_one: "Ver {{count, number}} respuesta",
@@ -178,11 +187,8 @@ export const es: WithMany<Translations> = {
       followers_other: "Seguidores",
     },
     nobody: "Aún no hay nadie",
-    followers: { title: "Seguidores", hint: "Aquí aparecen quienes siguen a este miembro." },
-    following: {
-      title: "Siguiendo",
-      hint: "Aquí aparecen las personas a las que sigue este miembro.",
-    },
+    followers: { title: "Seguidores", hint: "Aquí aparecen los seguidores." },
+    following: { title: "Siguiendo", hint: "Aquí aparecen los miembros seguidos." },
     sections: {
       posts: {
         title: "Publicado",
@@ -334,6 +340,12 @@ export const es: WithMany<Translations> = {
       name: "Suspensión de 7 días",
       effect: "El texto se oculta y, durante siete días, su autor puede leer, pero no participar.",
     },
+  },
+  verdictForAuthor: {
+    no_breach: "Tu texto sigue visible y no pasa nada más.",
+    hide: "Tu texto queda oculto para todos menos para ti.",
+    warning: "Recibes una advertencia por infringir la carta. Tu texto sigue visible.",
+    suspend7: "Tu texto queda oculto y, durante siete días, puedes leer, pero no participar.",
   },
   statement: {
     confirmTitle: "¿Enviar tu declaración?",
@@ -541,7 +553,7 @@ export const es: WithMany<Translations> = {
     },
     eraseText: "Borrar también el texto de mis publicaciones y comentarios",
     storeReminder:
-      "Eliminar tu cuenta no pone fin a una suscripción. Cancélala en la tienda, o se te seguirá cobrando.",
+      "Si tienes una suscripción, eliminar tu cuenta no le pone fin. Cancélala en la tienda.",
     confirm: "Eliminar mi cuenta en 30 días",
     banner: "Tu cuenta se eliminará el {{date}}.",
     cancel: "Cancelar la eliminación",
@@ -601,7 +613,8 @@ export const es: WithMany<Translations> = {
     suspended: "Un jurado te ha suspendido hasta el {{until}}. Aún puedes leer.",
     citizen_required: "Solo los Ciudadanos pueden hacer esto.",
     membership_required: "Únete primero a este Espacio.",
-    blocked: "No es posible mientras uno tenga bloqueado al otro.",
+    blocked:
+      "No puedes seguir, responder, mencionar ni reaccionar a un miembro mientras uno tenga bloqueado al otro.",
     forbidden: "No puedes hacer esto aquí.",
     not_found: "Esto ya no está.",
     already_reported: "Ya lo has denunciado. Síguelo en Denuncias.",

@@ -67,8 +67,12 @@ export const fr: WithMany<Translations> = {
     label: "Rechercher",
     clear: "Effacer la recherche",
     scopes: { posts: "Publications", members: "Membres", spaces: "Espaces" },
-    nothing: "Aucun résultat",
-    nothingHint: "Essayez avec moins de mots, ou d’autres.",
+    noResults: {
+      posts: "Aucune publication trouvée",
+      members: "Aucun membre trouvé",
+      spaces: "Aucun Espace trouvé",
+    },
+    noResultsHint: "Essayez d’autres mots, ou un autre onglet ci-dessus.",
     latest: "Les dernières publications",
     noPosts: "Personne n’a encore publié",
     noPostsHint: "Lancez-vous : touchez le crayon.",
@@ -95,6 +99,8 @@ export const fr: WithMany<Translations> = {
     delete: "Supprimer",
     deleteTitle: { post: "Supprimer cette publication ?", comment: "Supprimer ce commentaire ?" },
     deleteHint: "Son texte disparaît pour de bon. Ce que les autres ont écrit en dessous reste.",
+    deleteUnderReviewHint:
+      "Les autres ne le verront plus, mais l’affaire continue : le jury en garde une copie jusqu’à sa décision.",
   },
   post: {
     title: "Publication",
@@ -130,6 +136,7 @@ export const fr: WithMany<Translations> = {
     mention: "Mentionner {{name}}, {{about}}",
   },
   draft: {
+    sent: "Envoyé",
     sentEarlier:
       "Votre première version avait déjà été envoyée. Vos modifications sont toujours là.",
     saved: "Brouillon gardé sur ce téléphone",
@@ -151,6 +158,8 @@ export const fr: WithMany<Translations> = {
     reply: "Répondre",
     replyTo: "Répondre à {{name}}",
     replyingTo: "En réponse à {{name}}",
+    targetRemoved:
+      "Le commentaire auquel vous répondez n’existe plus. Touchez × pour commenter la publication.",
     cancelReply: "Ne plus répondre",
     fold: "Masquer les réponses",
     unfold_one: "Voir {{count, number}} réponse",
@@ -183,8 +192,8 @@ export const fr: WithMany<Translations> = {
       followers_other: "Abonnés",
     },
     nobody: "Personne pour l’instant",
-    followers: { title: "Abonnés", hint: "Ceux qui suivent ce membre apparaissent ici." },
-    following: { title: "Suivis", hint: "Ceux que ce membre suit apparaissent ici." },
+    followers: { title: "Abonnés", hint: "Les abonnés apparaissent ici." },
+    following: { title: "Suivis", hint: "Les membres suivis apparaissent ici." },
     sections: {
       posts: {
         title: "Publications",
@@ -341,6 +350,13 @@ export const fr: WithMany<Translations> = {
       name: "Suspension de 7 jours",
       effect: "Le texte est masqué et, pendant sept jours, son auteur peut lire sans participer.",
     },
+  },
+  verdictForAuthor: {
+    no_breach: "Votre texte reste visible, sans autre suite.",
+    hide: "Votre texte est masqué pour tous, sauf vous.",
+    warning:
+      "Vous recevez un avertissement pour avoir enfreint la charte. Votre texte reste visible.",
+    suspend7: "Votre texte est masqué et, pendant sept jours, vous pouvez lire sans participer.",
   },
   statement: {
     confirmTitle: "Envoyer votre déclaration ?",
@@ -550,7 +566,7 @@ export const fr: WithMany<Translations> = {
     },
     eraseText: "Effacer aussi le texte de mes publications et commentaires",
     storeReminder:
-      "Supprimer votre compte ne met pas fin à un abonnement. Résiliez-le dans la boutique, sinon la facturation continuera.",
+      "Si vous avez un abonnement, supprimer votre compte n’y met pas fin. Résiliez-le dans la boutique.",
     confirm: "Supprimer mon compte dans 30 jours",
     banner: "Votre compte sera supprimé le {{date}}.",
     cancel: "Annuler la suppression",
@@ -614,7 +630,8 @@ export const fr: WithMany<Translations> = {
     suspended: "Un jury a prononcé votre suspension jusqu’au {{until}}. Vous pouvez toujours lire.",
     citizen_required: "Seuls les Citoyens peuvent le faire.",
     membership_required: "Rejoignez d’abord cet Espace.",
-    blocked: "C’est impossible tant que l’un de vous bloque l’autre.",
+    blocked:
+      "Impossible de suivre un membre, de lui répondre, de le mentionner ou de réagir à ses publications tant que l’un de vous bloque l’autre.",
     forbidden: "Vous ne pouvez pas faire cela ici.",
     not_found: "Ce contenu n’est plus là.",
     already_reported: "Vous avez déjà signalé ce texte. Retrouvez-le sous Signalements.",

@@ -1,6 +1,7 @@
 import { MutationCache, QueryClient } from "@tanstack/react-query";
 import { NoAnswer } from "../lib/connection";
 import { isRefusal } from "../lib/explain";
+import { hideErrorToast } from "../stores/overlay-store";
 import { keys } from "./keys";
 import { reportFailure } from "./report-failure";
 
@@ -11,7 +12,7 @@ function isWorthRetrying(error: Error): boolean {
 
 export function createQueryClient(): QueryClient {
   const client = new QueryClient({
-    mutationCache: new MutationCache({ onError: reportFailure }),
+    mutationCache: new MutationCache({ onMutate: hideErrorToast, onError: reportFailure }),
     defaultOptions: {
       queries: {
         staleTime: 10_000,

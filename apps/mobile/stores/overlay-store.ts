@@ -31,6 +31,10 @@ export function showToastWithoutHaptics(message: string, tone: Toast["tone"]): v
   useOverlays.setState({ toast: { message, tone } });
 }
 
+export function hideErrorToast(): void {
+  if (useOverlays.getState().toast?.tone === "error") useOverlays.setState({ toast: null });
+}
+
 /** Takes the place of the sheet that is open, if any. */
 export function openSheet(content: ReactNode): void {
   useOverlays.setState(({ sheet }) => ({

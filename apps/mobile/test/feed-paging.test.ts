@@ -5,6 +5,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { expectGone, expectShown, moveTo, openApp, settle, tap } from "./app";
 import { ROW_HEIGHT, VIEWPORT } from "./setup/list-layout";
 
+// 7,700 UTF-16 units, so that the offline cache has room for only one page of posts.
+const PADDING = "👨‍👩‍👧‍👦".repeat(700);
+
 let api: FakeApi, reader: FakeMember, author: FakeMember;
 
 beforeEach(async () => {
@@ -18,7 +21,7 @@ beforeEach(async () => {
 async function createPosts(postCount: number) {
   for (let number = 1; number <= postCount; number += 1) {
     jest.setSystemTime(Date.now() + 1000);
-    await author.createPost({ text: `Post ${number}.` });
+    await author.createPost({ text: `Post ${number}.\n${PADDING}` });
   }
 }
 
@@ -42,11 +45,11 @@ async function closeApp() {
   screen.unmount();
 }
 
-describe("after a restart below the pages that the offline cache can hold", () => {
+describe("after a restart with the first page omitted from the offline cache", () => {
   beforeEach(async () => {
-    await createPosts(500);
+    await createPosts(70);
     await openApp(api, reader);
-    await scrollPastPages(15);
+    await scrollPastPages(2);
     await closeApp();
   });
 
@@ -78,7 +81,7 @@ describe("after a restart below the pages that the offline cache can hold", () =
 
     await tap("Go to the newest posts");
 
-    expectShown("Post 500.");
+    expectShown("Post 70.");
     expectGone("Go to the newest posts");
   });
 });

@@ -7,6 +7,7 @@ import { Card } from "../../components/ui/card";
 import { ChoiceRow } from "../../components/ui/choice-row";
 import { FeatureRow } from "../../components/ui/feature-row";
 import { Notice } from "../../components/ui/notice";
+import { useMe } from "../../hooks/account/use-me";
 import { useRequestDeletion } from "../../hooks/account/use-my-data";
 import { useManageSubscription } from "../../hooks/billing/use-purchases";
 import { goBack } from "../../lib/navigation";
@@ -15,6 +16,7 @@ export default function DeleteAccount(): ReactNode {
   const { t } = useTranslation();
   const request = useRequestDeletion();
   const manage = useManageSubscription();
+  const hasSubscription = useMe().citizenSource === "yearly";
   const [eraseContent, setEraseContent] = useState(false);
 
   return (
@@ -44,7 +46,11 @@ export default function DeleteAccount(): ReactNode {
           />
         </Card>
         <Card>
-          <Notice icon="warning-amber" tone="caution" message={t("deletion.storeReminder")} />
+          <Notice
+            icon="info-outline"
+            tone={hasSubscription ? "caution" : "ink-soft"}
+            message={t("deletion.storeReminder")}
+          />
           <Button compact look="quiet" label={t("subscription.manage")} onPress={manage.mutate} />
         </Card>
         <Button

@@ -25,7 +25,11 @@ export function SearchResults({ scope, query }: { scope: SearchScope; query: str
       list={usePaged(source(query))}
       renderItem={render}
       empty={
-        <EmptyState icon="search-off" title={t("search.nothing")} hint={t("search.nothingHint")} />
+        <EmptyState
+          icon="search-off"
+          title={t(`search.noResults.${scope}`)}
+          hint={t("search.noResultsHint")}
+        />
       }
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { placeholderOf, plainText } from "../../lib/describe";
 import { Card } from "../ui/card";
+import { Icon } from "../ui/icon";
 import { Notice } from "../ui/notice";
 import { Tag } from "../ui/tag";
 import { Text } from "../ui/text";
@@ -22,6 +23,9 @@ export function ExcerptCard({ item, onPress }: { item: Item; onPress(): void }):
           <Tag icon="gavel" tone="caution" label={t("item.underReview")} />
         )}
         {item.state === "hidden" && <Tag icon="gavel" tone="caution" label={placeholderOf(item)} />}
+        <View className="ms-auto">
+          <Icon name="chevron-right" tone="ink-faint" size={20} />
+        </View>
       </View>
       {item.reported ? (
         <Notice icon="outlined-flag" message={t("item.reported")} />

@@ -30,7 +30,7 @@ export function ItemMenu({ type, item, onDelete, onDeleted, children }: Props): 
   function confirmDelete(): void {
     askToConfirm({
       title: t(`item.deleteTitle.${type}`),
-      hint: t("item.deleteHint"),
+      hint: t(item.state === "under_review" ? "item.deleteUnderReviewHint" : "item.deleteHint"),
       action: t("item.delete"),
       danger: true,
       onConfirm: onDelete,

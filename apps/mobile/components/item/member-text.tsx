@@ -19,7 +19,7 @@ function Run({ segment }: { segment: Segment }): ReactNode {
   return (
     <Span
       role="link"
-      className="font-strong text-accent-ink"
+      className={clsx("text-accent-ink", segment.kind === "link" ? "underline" : "font-strong")}
       onPress={() =>
         segment.kind === "link"
           ? void openURL(segment.url).catch(reportFailure)

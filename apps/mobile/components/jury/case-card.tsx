@@ -15,7 +15,12 @@ export function CaseCard({ juryCase }: { juryCase: Case }): ReactNode {
   const [text] = juryCase.versions;
   return (
     <Card onPress={() => goTo(paths.case(juryCase.id))}>
-      <CaseHeading article={juryCase.article} stage={juryCase.state} deadline={juryCase.deadline} />
+      <CaseHeading
+        article={juryCase.article}
+        stage={juryCase.state}
+        deadline={juryCase.deadline}
+        isAuthor={juryCase.role === "author"}
+      />
       {text !== undefined && (
         <Quote>
           <Text tone="ink-soft" numberOfLines={4}>
@@ -23,7 +28,9 @@ export function CaseCard({ juryCase }: { juryCase: Case }): ReactNode {
           </Text>
         </Quote>
       )}
-      {juryCase.role === "author" && <CaseStory stage={juryCase.state} progress={juryCase} />}
+      {juryCase.role === "author" && (
+        <CaseStory isAuthor stage={juryCase.state} progress={juryCase} />
+      )}
       {juryCase.role === "author" && juryCase.canGiveStatement && (
         <Notice icon="edit" tone="accent-ink" message={t("statement.invite")} />
       )}

@@ -34,13 +34,19 @@ export function CaseFacts({
 }): ReactNode {
   const { t } = useTranslation();
   const { article, versions } = juryCase;
+  const isAuthor = juryCase.role === "author";
   return (
     <>
       <Card>
-        <CaseHeading article={article} stage={juryCase.state} deadline={juryCase.deadline} />
+        <CaseHeading
+          article={article}
+          stage={juryCase.state}
+          deadline={juryCase.deadline}
+          isAuthor={isAuthor}
+        />
         <CaseSteps stage={juryCase.state} hasJury={juryCase.deadline !== null} />
-        <CaseStory stage={juryCase.state} progress={juryCase} />
-        {juryCase.role === "author" && juryCase.verdict === "suspend7" && <SuspensionNotice />}
+        <CaseStory stage={juryCase.state} progress={juryCase} isAuthor={isAuthor} />
+        {isAuthor && juryCase.verdict === "suspend7" && <SuspensionNotice />}
       </Card>
       {juryCase.role === "juror" && (
         <Quotes

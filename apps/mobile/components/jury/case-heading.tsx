@@ -11,10 +11,13 @@ interface Props {
   article: Pick<Article, "code" | "title">;
   stage: ReportStage;
   deadline: string | null;
+  /** The viewer wrote the reported item, so a verdict must not look like a success. */
+  isAuthor?: boolean;
 }
 
-export function CaseHeading({ article, stage, deadline }: Props): ReactNode {
+export function CaseHeading({ article, stage, deadline, isAuthor }: Props): ReactNode {
   const { t } = useTranslation();
+  const isSuccess = stage === "decided" && !isAuthor;
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
       <Text variant="bodyStrong" className="shrink">
@@ -25,8 +28,8 @@ export function CaseHeading({ article, stage, deadline }: Props): ReactNode {
       ) : (
         <Tag
           label={t(`jury.stage.${stage}`)}
-          icon={stage === "decided" ? "check" : undefined}
-          tone={stage === "decided" ? "good" : "ink-soft"}
+          icon={isSuccess ? "check" : undefined}
+          tone={isSuccess ? "good" : "ink-soft"}
         />
       )}
     </View>

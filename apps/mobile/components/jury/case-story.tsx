@@ -10,10 +10,12 @@ interface Props {
   stage: ReportStage;
   progress: CaseProgress;
   lapsesAt?: string | null;
+  /** The viewer wrote the reported item. */
+  isAuthor?: boolean;
 }
 
 /** Where a report or a case stands, in words: what is awaited, or what the jury decided. */
-export function CaseStory({ stage, progress, lapsesAt }: Props): ReactNode {
+export function CaseStory({ stage, progress, lapsesAt, isAuthor }: Props): ReactNode {
   const { t } = useTranslation();
   const { verdict, totals, closedAt, deadline } = progress;
   const moment = closedAt ?? deadline ?? lapsesAt;
@@ -27,7 +29,7 @@ export function CaseStory({ stage, progress, lapsesAt }: Props): ReactNode {
       )}
       {verdict && (
         <Text variant="small" tone="ink-soft">
-          {t(`verdict.${verdict}.effect`)}
+          {t(isAuthor ? `verdictForAuthor.${verdict}` : `verdict.${verdict}.effect`)}
         </Text>
       )}
       <Text variant="small" tone="ink-faint">

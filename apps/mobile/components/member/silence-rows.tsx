@@ -1,21 +1,42 @@
 import type { Author } from "@isego/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useAction } from "../../hooks/data/use-action";
 import { useFetched } from "../../hooks/data/use-entity";
 import { useSilence, type SilenceAction } from "../../hooks/members/use-member-actions";
 import { entities } from "../../runtime/entities";
-import { reportFailure } from "../../runtime/report-failure";
+import { closeSheet } from "../../stores/overlay-store";
 import { askToConfirm } from "../overlay/confirm";
-import { SheetMenuRow } from "../ui/menu-row";
+import { MenuRow } from "../ui/menu-row";
+
+const iconsByAction = { mute: "volume-off", unmute: "volume-up", unblock: "block" } as const;
+
+interface SilenceActionRowProps {
+  action: Exclude<SilenceAction, "block">;
+  member: Author;
+}
+
+/** Shows a spinner during the request, and closes the sheet when it succeeds. */
+function SilenceActionRow({ action, member }: SilenceActionRowProps): ReactNode {
+  const { t } = useTranslation();
+  const applySilence = useSilence();
+  const { run, isRunning } = useAction(() => applySilence(action, member));
+  return (
+    <MenuRow
+      icon={iconsByAction[action]}
+      label={t(`silence.action.${action}`, { name: member.displayName })}
+      busy={isRunning}
+      onPress={() => run(closeSheet)}
+    />
+  );
+}
 
 /** Mute and block, or their undoing, as rows of a sheet's menu. */
 export function SilenceRows({ member }: { member: Author }): ReactNode {
   const { t } = useTranslation();
   const { data: profile } = useFetched(entities.profile, member.id);
-  const silence = useSilence();
+  const applySilence = useSilence();
   const name = member.displayName;
-  const act = (action: SilenceAction): void => void silence(action, member).catch(reportFailure);
-  const muteAction = profile?.muted ? "unmute" : "mute";
 
   function confirmBlock(): void {
     askToConfirm({
@@ -23,22 +44,18 @@ export function SilenceRows({ member }: { member: Author }): ReactNode {
       hint: t("silence.blockHint"),
       action: t("silence.short.block"),
       danger: true,
-      onConfirm: () => silence("block", member),
+      onConfirm: () => applySilence("block", member),
     });
   }
 
   return (
     <>
-      <SheetMenuRow
-        icon={profile?.muted ? "volume-up" : "volume-off"}
-        label={t(`silence.action.${muteAction}`, { name })}
-        onPress={() => act(muteAction)}
-      />
-      <SheetMenuRow
-        icon="block"
-        label={t(profile?.blocked ? "silence.action.unblock" : "silence.action.block", { name })}
-        onPress={profile?.blocked ? () => act("unblock") : confirmBlock}
-      />
+      <SilenceActionRow action={profile?.muted ? "unmute" : "mute"} member={member} />
+      {profile?.blocked ? (
+        <SilenceActionRow action="unblock" member={member} />
+      ) : (
+        <MenuRow icon="block" label={t("silence.action.block", { name })} onPress={confirmBlock} />
+      )}
     </>
   );
 }

@@ -6,26 +6,48 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
 import { clsx } from "clsx";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { BackHandler, Keyboard, Platform, Pressable, View } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { closeSheet, useOverlays } from "../../stores/overlay-store";
+
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+/** True just after mount, when a tap is likely the second half of the one that opened the sheet. */
+function useIsOpening(): boolean {
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isOpening;
+}
 
 // The library's own backdrop, ground and handle carry English labels and a slider's role.
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();
+  const isOpening = useIsOpening();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.6}
-      accessibilityLabel={t("common.close")}
-      accessibilityHint={null}
-    />
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <Pressable
+        role="button"
+        aria-label={t("common.close")}
+        onPress={isOpening ? undefined : closeSheet}
+        className="flex-1"
+      />
+    </BottomSheetBackdrop>
   );
 }
 
@@ -52,6 +74,7 @@ function OpenSheet({
   const sheet = useRef<BottomSheet>(null);
   const scroll = useRef<BottomSheetScrollViewMethods>(null);
   const { top, bottom } = useSafeAreaInsets();
+  const isOpening = useIsOpening();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -93,7 +116,7 @@ function OpenSheet({
           onAccessibilityEscape={closeSheet}
           className={clsx(
             "w-full max-w-column gap-3 self-center px-5",
-            closing && "pointer-events-none",
+            (isOpening || closing) && "pointer-events-none",
           )}
           style={{ paddingBottom: bottom + BOTTOM_GAP }}
         >

@@ -7,8 +7,8 @@ import { Text } from "../ui/text";
 
 const BASE_MS = 2500;
 const MS_PER_CHARACTER = 45;
-// Under the top bar and a banner, where neither the keyboard nor a sheet's buttons are.
-const TOP_GAP = 108;
+// Over the top bar, where it hides no input and the keyboard can't cover it.
+const TOP_GAP = 10;
 
 export function ToastHost(): ReactNode {
   const toast = useOverlays((state) => state.toast);

@@ -34,7 +34,7 @@ function LivePostCard({ post }: { post: Post }): ReactNode {
         <Press
           aria-label={t("thread.count", { count: post.commentCount })}
           onPress={open}
-          className="ms-auto min-h-11 min-w-11 grow flex-row items-center justify-end gap-1 pe-1"
+          className="ms-auto min-h-11 min-w-11 grow flex-row items-center justify-end gap-0.5 pe-1"
         >
           <Icon name="chat-bubble-outline" size={19} tone="ink-faint" />
           {post.commentCount > 0 && (

@@ -22,7 +22,7 @@ export function Reactions({ post, named }: { post: Post; named?: boolean }): Rea
   const { t } = useTranslation();
   const toggle = useToggleReaction();
   // With large text the tiles go two by two, so that all four stay the same size.
-  const tileWidth = PixelRatio.getFontScale() > 1.15 ? "min-w-[48%]" : "min-w-[22%]";
+  const tileWidth = PixelRatio.getFontScale() > 1.15 ? "min-w-[48%]" : "min-w-[23.5%]";
 
   return reactionKinds.map((kind) => {
     const chosen = post.myReaction === kind;
@@ -38,12 +38,12 @@ export function Reactions({ post, named }: { post: Post; named?: boolean }): Rea
         accessibilityState={{ selected: chosen }}
         onPress={() => toggle(post, kind)}
         className={clsx(
-          "min-h-11 items-center justify-center px-1",
-          named ? [tileWidth, "grow rounded-field py-1.5"] : "min-w-[19%] rounded-full",
+          "min-h-11 items-center justify-center",
+          named ? [tileWidth, "grow rounded-field px-1 py-1.5"] : "min-w-[19%] rounded-full px-0.5",
           chosen ? "bg-wash" : idleFill,
         )}
       >
-        <View className="flex-row items-center gap-1">
+        <View className="flex-row items-center gap-0.5">
           <Icon name={icons[kind][chosen ? "on" : "off"]} size={19} tone={tone} />
           {count > 0 && (
             <Text variant="smallStrong" tone={tone} maxFontSizeMultiplier={1.4}>

@@ -107,7 +107,7 @@ export const CommentRow = memo(function CommentRow({
             message={t("thread.replyingTo", { name: comment.replyTo.displayName })}
           />
         )}
-        <ItemBody item={comment} muted={comment.muted} />
+        <ItemBody item={comment} muted={comment.muted} foldable />
         <View className="-mt-1.5 min-h-5 flex-row flex-wrap">
           {isLive(comment) && onReply && (
             <RowAction

@@ -8,6 +8,7 @@ import { useDraftForm } from "../../hooks/data/use-draft-form";
 import { useAddComment } from "../../hooks/threads/use-write-comment";
 import { useWriting, writingSchema } from "../../hooks/use-writing";
 import { nameOf } from "../../lib/describe";
+import { isRefusal } from "../../lib/explain";
 import { Counter } from "../form/counter";
 import { FieldError } from "../form/field-error";
 import { SuspensionNotice } from "../jury/suspension-notice";
@@ -30,10 +31,11 @@ export interface ReplyBarHandle {
 interface Props {
   ref: Ref<ReplyBarHandle>;
   postId: string;
+  isPostLive: boolean;
   onSent(comment: Comment): void;
 }
 
-export function ReplyBar({ ref, postId, onSent }: Props): ReactNode {
+export function ReplyBar({ ref, postId, isPostLive, onSent }: Props): ReactNode {
   const { t } = useTranslation();
   const add = useAddComment();
   const input = useRef<TextInput>(null);
@@ -75,10 +77,17 @@ export function ReplyBar({ ref, postId, onSent }: Props): ReactNode {
     (comment, values) => comment.text === values.writing.text,
   );
 
+  const isTargetRemoved =
+    isPostLive &&
+    isRefusal(add.error, "not_found") &&
+    target !== null &&
+    target.id === add.variables?.parentId;
+
   return (
     <>
       {writing.picker && <MentionPicker {...writing.picker} postId={postId} />}
       <SuspensionNotice />
+      {isTargetRemoved && <FieldError message={t("thread.targetRemoved")} />}
       {target && (
         <View className="-my-2">
           <Notice

@@ -6,6 +6,7 @@ import { TextInput, View } from "react-native";
 import { z } from "zod";
 import { useMe } from "../../hooks/account/use-me";
 import { useDraftForm } from "../../hooks/data/use-draft-form";
+import { getEditDraftName } from "../../hooks/posts/use-write-post";
 import { useOnline } from "../../hooks/use-online";
 import { useWriting, writingSchema } from "../../hooks/use-writing";
 import { Counter } from "../form/counter";
@@ -25,7 +26,7 @@ const schema = z.object({
 });
 type Composition = z.infer<typeof schema>;
 
-function holds(post: Post, { writing, space }: Composition): boolean {
+function matchesComposition(post: Post, { writing, space }: Composition): boolean {
   return post.text === writing.text && post.space?.id === space?.id;
 }
 
@@ -48,7 +49,7 @@ export function Composer({ editing, space = null, busy, onSend, onSent }: Props)
 
   const original = { text: editing?.text ?? "", mentions: editing?.mentions ?? [] };
   const draft = useDraftForm({
-    name: editing ? `edit/${editing.id}` : "post",
+    name: editing ? getEditDraftName(editing.id) : "post",
     schema,
     blank: { writing: original, space: editing?.space ?? space },
     isWorthKeeping: ({ writing }) => writing.text.trim() !== original.text,
@@ -71,7 +72,7 @@ export function Composer({ editing, space = null, busy, onSend, onSent }: Props)
           label={t(editing ? "common.save" : "composer.post")}
           busy={busy}
           disabled={!online || writing.fault !== null || writing.text === original.text}
-          onPress={draft.submit(onSend, onSent, holds)}
+          onPress={draft.submit(onSend, onSent, matchesComposition)}
         />
       }
       footer={

@@ -15,13 +15,13 @@ interface DraftForm<Values extends FieldValues, Checked> {
   form: UseFormReturn<Values, unknown, Checked>;
   status: DraftStatus;
   /**
-   * Gives a button's action: check the form and send it. Only success discards the draft. A retry
-   * is answered with what the first try made, so `holds` tells whether that has these values.
+   * Returns a press handler that validates and sends the form. Only success discards the draft.
+   * A retry returns the row that the first request created, so `matchesValues` compares the two.
    */
   submit<Result>(
-    send: (values: Checked, idempotencyKey: string) => Promise<Result>,
+    sendValues: (values: Checked, idempotencyKey: string) => Promise<Result>,
     onSent: (result: Result) => void,
-    holds?: (result: Result, values: Checked) => boolean,
+    matchesValues?: (result: Result, values: Checked) => boolean,
   ): () => void;
   /** Empties the form and forgets the draft. */
   discard(): void;
@@ -69,23 +69,24 @@ export function useDraftForm<Values extends FieldValues, Checked>(
     form,
     status,
     discard: () => drafts.clear(name),
-    submit: (send, onSent, holds) => () =>
+    submit: (sendValues, onSent, matchesValues) => () =>
       void form.handleSubmit(async (values) => {
-        const sent = drafts.read(name);
+        const sentDraft = drafts.read(name);
         const [outcome] = await Promise.allSettled([
-          send(values, sent?.idempotencyKey ?? randomUUID()),
+          sendValues(values, sentDraft?.idempotencyKey ?? randomUUID()),
         ]);
-        // The mutation has already told the member why.
+        // The mutation has already reported the error.
         if (outcome.status === "rejected") return;
 
-        const isHeld = holds?.(outcome.value, values) ?? true;
-        const latest = drafts.read(name);
-        if (isHeld && isSame(latest, sent)) drafts.clear(name);
-        // Words that were not sent stay, as a new draft.
-        else if (latest) void drafts.write(name, latest.values, randomUUID());
+        const isStoredAsSent = matchesValues?.(outcome.value, values) ?? true;
+        const currentDraft = drafts.read(name);
+        if (isStoredAsSent && isSame(currentDraft, sentDraft)) drafts.clear(name);
+        // Unsent changes stay, under a new idempotency key.
+        else if (currentDraft) void drafts.write(name, currentDraft.values, randomUUID());
 
-        if (!isHeld) showToast(t("draft.sentEarlier"));
+        if (!isStoredAsSent) showToast(t("draft.sentEarlier"));
         else if (isMounted()) onSent(outcome.value);
+        else showToast(t("draft.sent"));
       })(),
   };
 }

@@ -24,15 +24,22 @@ export const useSetFollowing = choiceHook<Profile, boolean>({
 
 export type SilenceAction = "mute" | "unmute" | "block" | "unblock";
 
+const profileChangesByAction: Record<SilenceAction, Partial<Profile>> = {
+  mute: { muted: true },
+  unmute: { muted: false },
+  block: { blocked: true, following: false, followsYou: false },
+  unblock: { blocked: false },
+};
+
 export function useSilence(): (action: SilenceAction, member: Author) => Promise<void> {
   const runtime = useRuntime();
   const { api, queryClient } = runtime;
   const me = useMe();
   return async (action, { id, displayName }) => {
     await api[action]({ id });
-    // Read back, since a block also ends follows and moves their counts.
-    entities.profile.store(queryClient, [await api.getProfile({ id })]);
-    refresh(queryClient, entities.profile.key(me.id));
+    entities.profile.patch(queryClient, id, () => profileChangesByAction[action]);
+    // A block also changes the follow counts of both profiles.
+    refresh(queryClient, entities.profile.key(id), entities.profile.key(me.id));
     refreshContent(queryClient);
     reshapeFeed(runtime);
     showToast(t(`silence.done.${action}`, { name: displayName }));

@@ -1,17 +1,23 @@
-import type { Profile } from "@isego/contract";
+import { samenessKey, type Profile } from "@isego/contract";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useRuntime } from "../../providers/runtime-provider";
 import { keys } from "../../runtime/keys";
 import { useSettled } from "../use-settled";
 
-/** Whom to offer for the name being typed after an @. */
-export function useMentionCandidates(typed: string, postId: string | undefined): Profile[] {
+/** The members who match `query`, the text typed after an @. */
+export function useMentionCandidates(query: string, postId: string | undefined): Profile[] {
   const { api } = useRuntime();
-  const q = useSettled(typed);
-  const { data } = useQuery({
-    queryKey: keys.members("mentions", postId, q),
-    queryFn: () => api.searchMentions({ q, postId }),
+  const debouncedQuery = useSettled(query);
+  const { data, isPlaceholderData } = useQuery({
+    queryKey: keys.members("mentions", postId, debouncedQuery),
+    queryFn: () => api.searchMentions({ q: debouncedQuery, postId }),
     placeholderData: keepPreviousData,
   });
-  return data?.items ?? [];
+
+  const candidates = data?.items ?? [];
+  const isForEarlierQuery = isPlaceholderData || debouncedQuery !== query;
+  if (!isForEarlierQuery) return candidates;
+  return candidates.filter(({ displayName }) =>
+    samenessKey(displayName).includes(samenessKey(query)),
+  );
 }

@@ -7,6 +7,8 @@ import { keys } from "../../runtime/keys";
 import { refresh } from "../../runtime/refresh";
 import { useMe } from "../account/use-me";
 
+export const getEditDraftName = (postId: string): string => `edit/${postId}`;
+
 export function usePublishPost(): UseMutationResult<Post, Error, Input<"createPost">> {
   const runtime = useRuntime();
   const { api, queryClient } = runtime;
@@ -41,10 +43,11 @@ export function useEditPost(): UseMutationResult<Post, Error, Input<"editPost">>
 }
 
 export function useDeletePost(): (post: Post) => Promise<void> {
-  const { api, queryClient } = useRuntime();
+  const { api, queryClient, drafts } = useRuntime();
   const me = useMe();
   return async ({ id }) => {
     await api.deletePost({ id });
+    drafts.clear(getEditDraftName(id));
     entities.post.patch(queryClient, id, () => ({
       state: "deleted",
       text: null,

@@ -27,10 +27,10 @@ export function useAddComment(): UseMutationResult<Comment, Error, Input<"create
     mutationFn: (draft) => api.createComment(draft),
     onSuccess: (comment) =>
       changeThread(queryClient, comment.postId, (thread) => withNewComment(thread, comment)),
-    // Show what has gone: the post, or the comment that this one answers.
+    // `not_found` means that the post or the parent comment was removed.
     onError(error, { id }) {
       if (isRefusal(error, "not_found"))
-        refresh(queryClient, keys.thread(id), entities.post.key(id));
+        refresh(queryClient, keys.thread(id), entities.post.key(id), keys.posts());
     },
   });
 }

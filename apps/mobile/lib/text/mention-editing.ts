@@ -1,4 +1,4 @@
-import { mentionedIds } from "@isego/contract";
+import { mentionedIds, mentionToken } from "@isego/contract";
 import { shownText, type Segment } from "./segments";
 
 // A field shows `@Name` while the draft holds `<@id>`. Offsets here count in the shown text.
@@ -9,7 +9,7 @@ interface Range {
 }
 
 /** The source text with a shown range replaced. A mention that is cut into becomes plain text. */
-export function replaceShown(segments: Segment[], { start, end }: Range, inserted: string): string {
+function replaceShown(segments: Segment[], { start, end }: Range, inserted: string): string {
   let before = "";
   let after = "";
   let position = 0;
@@ -20,6 +20,13 @@ export function replaceShown(segments: Segment[], { start, end }: Range, inserte
     position = next;
   }
   return before + inserted + after;
+}
+
+/** Replaces `range` with a mention, and adds a space unless white space or punctuation follows. */
+export function insertMention(segments: Segment[], range: Range, memberId: string): string {
+  const followingText = shownText(segments).slice(range.end);
+  const separator = /^[\s\p{P}]/u.test(followingText) ? "" : " ";
+  return replaceShown(segments, range, mentionToken(memberId) + separator);
 }
 
 function sharedLength(a: string, b: string, side: "start" | "end", most: number): number {

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { initialsOf } from "./initials";
-import { applyEdit, openMentionAt } from "./mention-editing";
+import { applyEdit, insertMention, openMentionAt } from "./mention-editing";
 import { foldParagraphs, paragraphsOf } from "./paragraphs";
 import { segmentsOf, shownText } from "./segments";
 
@@ -51,6 +51,18 @@ describe("editing a text with mentions", () => {
     [`${sam} said`, undefined],
   ])("finds the name being typed in %j", (text, query) => {
     expect(openMentionAt(read(text), shownText(read(text)).length)?.query).toBe(query);
+  });
+});
+
+describe("insertMention", () => {
+  const queryRange = { start: 0, end: 3 };
+
+  it("adds a space at the end of the text", () => {
+    expect(insertMention(read("@Sa"), queryRange, id)).toBe(`${sam} `);
+  });
+
+  it.each([", hello", " hello"])("adds no space before %j", (followingText) => {
+    expect(insertMention(read(`@Sa${followingText}`), queryRange, id)).toBe(sam + followingText);
   });
 });
 

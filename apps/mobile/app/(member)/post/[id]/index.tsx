@@ -41,7 +41,12 @@ export default function PostScreen(): ReactNode {
       end={isOpen && <IconButton icon="share" label={t("post.share")} onPress={() => share(id)} />}
       footer={
         (isOpen || hasDraft) && (
-          <ReplyBar ref={replyBar} postId={id} onSent={(comment) => setSentId(comment.id)} />
+          <ReplyBar
+            ref={replyBar}
+            postId={id}
+            isPostLive={isOpen}
+            onSent={(comment) => setSentId(comment.id)}
+          />
         )
       }
     >

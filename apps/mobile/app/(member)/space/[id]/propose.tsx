@@ -1,5 +1,6 @@
-import { proposalRules, textRules } from "@isego/contract";
+import { proposalRules, textRules, type Proposal } from "@isego/contract";
 import { addHours } from "date-fns/addHours";
+import { differenceInHours } from "date-fns/differenceInHours";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -24,6 +25,11 @@ import { openSheet } from "../../../../stores/overlay-store";
 const DAY = 24;
 const durations = [1, ...[1, 3, 7, 14, 30, proposalRules.maxDays].map((days) => days * DAY)];
 
+/** Rounded, because `closesAt` is computed on the phone and `createdAt` on the server. */
+function getDurationHours({ closesAt, createdAt }: Proposal): number {
+  return differenceInHours(closesAt, createdAt, { roundingMethod: "round" });
+}
+
 export default function Propose(): ReactNode {
   const { t } = useTranslation();
   const id = useRouteId();
@@ -47,8 +53,11 @@ export default function Propose(): ReactNode {
         closesAt: addHours(serverNow(), hours).toISOString(),
       }),
     (proposal) => router.replace(paths.proposal(proposal.id)),
-    (made, { title, body, options }) =>
-      isSame([made.title, made.body, made.options], [title, body, options]),
+    (proposal, { title, body, options, hours }) =>
+      proposal.title === title &&
+      proposal.body === body &&
+      isSame(proposal.options, options) &&
+      getDurationHours(proposal) === hours,
   );
 
   return (
