@@ -3,7 +3,7 @@ import type { TestMember } from "@isego/dev/testing/test-server";
 import { currentCharter } from "@isego/services/charter";
 import { eq } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
-import { courtOf, insult, report, unanimous, vote } from "./court";
+import { courtOf, report, unanimous, vote } from "./court";
 import { serverForFile, times } from "./support";
 
 const server = await serverForFile();
