@@ -22,7 +22,7 @@ const openWithoutOath = [
 const forCitizens = ["createSpace", "createProposal", "voteOnProposal", "castVerdict"];
 const closedBySuspension = [
   ...forCitizens,
-  ...["createPost", "editPost", "createComment", "setReaction", "createReport"],
+  ...["createPost", "editPost", "createComment", "setReaction", "createReport", "editSpace"],
 ];
 
 const allBut = (names: string[]) =>

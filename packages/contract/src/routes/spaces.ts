@@ -48,7 +48,7 @@ export const spaceRoutes = defineRoutes({
     method: "patch",
     path: "/spaces/:id",
     summary: "Edit the description, as its organiser",
-    access: "sworn",
+    access: "goodStanding",
     body: z.object({ description }),
     response: space,
   },
