@@ -35,6 +35,8 @@ export function CaseFacts({
   const { t } = useTranslation();
   const { article, versions } = juryCase;
   const isAuthor = juryCase.role === "author";
+  // The author's account deletion can erase the copy while the case is open.
+  const isTextErased = versions.length === 0 && juryCase.closedAt === null;
   return (
     <>
       <Card>
@@ -54,7 +56,10 @@ export function CaseFacts({
           texts={juryCase.textAbove.map((text) => text ?? t("jury.textGone"))}
         />
       )}
-      <Quotes title={t(`jury.reported.${juryCase.targetType}`)} texts={versions.slice(0, 1)} />
+      <Quotes
+        title={t(`jury.reported.${juryCase.targetType}`)}
+        texts={isTextErased ? [t("jury.textGone")] : versions.slice(0, 1)}
+      />
       <Quotes title={t("post.history")} texts={versions.slice(1)} />
       {children}
       <Card title={t("jury.article", { name: articleName(article) })}>

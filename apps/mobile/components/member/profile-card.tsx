@@ -2,7 +2,6 @@ import type { Profile } from "@isego/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useGuard } from "../../hooks/account/use-guard";
 import { useMe } from "../../hooks/account/use-me";
 import { formatCount, formatDate } from "../../lib/format";
 import { goTo } from "../../lib/navigation";
@@ -52,7 +51,6 @@ function Figure({
 export function ProfileCard({ member }: { member: Profile }): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
-  const guard = useGuard();
   const open = (page: "followers" | "following") => () => goTo(paths.memberPage(member.id, page));
 
   return (
@@ -109,7 +107,7 @@ export function ProfileCard({ member }: { member: Profile }): ReactNode {
           look="quiet"
           icon="edit"
           label={t("member.edit")}
-          onPress={() => guard("goodStanding", () => goTo(paths.editProfile))}
+          onPress={() => goTo(paths.editProfile)}
         />
       )}
       <FollowButton member={member} />

@@ -12,19 +12,19 @@ import { MenuRow } from "../ui/menu-row";
 const iconsByAction = { mute: "volume-off", unmute: "volume-up", unblock: "block" } as const;
 
 interface SilenceActionRowProps {
-  action: Exclude<SilenceAction, "block">;
+  silenceAction: Exclude<SilenceAction, "block">;
   member: Author;
 }
 
 /** Shows a spinner during the request, and closes the sheet when it succeeds. */
-function SilenceActionRow({ action, member }: SilenceActionRowProps): ReactNode {
+function SilenceActionRow({ silenceAction, member }: SilenceActionRowProps): ReactNode {
   const { t } = useTranslation();
   const applySilence = useSilence();
-  const { run, isRunning } = useAction(() => applySilence(action, member));
+  const { run, isRunning } = useAction(() => applySilence(silenceAction, member));
   return (
     <MenuRow
-      icon={iconsByAction[action]}
-      label={t(`silence.action.${action}`, { name: member.displayName })}
+      icon={iconsByAction[silenceAction]}
+      label={t(`silence.action.${silenceAction}`, { name: member.displayName })}
       busy={isRunning}
       onPress={() => run(closeSheet)}
     />
@@ -50,9 +50,9 @@ export function SilenceRows({ member }: { member: Author }): ReactNode {
 
   return (
     <>
-      <SilenceActionRow action={profile?.muted ? "unmute" : "mute"} member={member} />
+      <SilenceActionRow silenceAction={profile?.muted ? "unmute" : "mute"} member={member} />
       {profile?.blocked ? (
-        <SilenceActionRow action="unblock" member={member} />
+        <SilenceActionRow silenceAction="unblock" member={member} />
       ) : (
         <MenuRow icon="block" label={t("silence.action.block", { name })} onPress={confirmBlock} />
       )}
