@@ -6,14 +6,14 @@ import {
   type Comment,
   type Page,
 } from "@isego/contract";
-import { comments, posts, preparedJson, type Statement } from "@isego/database";
+import { comments, posts, type Statement } from "@isego/database";
 import { asc, desc, eq, gt, lt, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Call } from "../core";
 import { readCursor, toPage } from "../core/paging";
 import { existsIn, isAnyOf, param, seenBy } from "../core/sql";
 import { isInThread } from "../items/count-comment";
-import { selectList } from "../items/select-list";
+import { preparePageQuery } from "../items/select-list";
 import { canOpenPost, requirePost } from "../posts/get-post";
 import { afterPath, isBeneath, LAST_PATH } from "./paths";
 import { commentColumns, presentPage, type CommentRow } from "./present-comments";
@@ -56,10 +56,13 @@ function findPageBy(order: typeof asc, isPast: typeof gt): Statement<Row[]> {
     ) reply where room > 0)`;
 
   const columns = { ...commentColumns, grandparentId: sql`path[depth - 1]` };
-  return preparedJson<Row>(sql`
-    select ${selectList(columns)} from comments where ${isAnyOf(comments.id, pageIds)}
-      and post_id = ${param.id} and ${existsIn(posts, eq(posts.id, param.id), canOpenPost)}
-    order by ${order(sql`path[1]`)}, path limit ${rowLimit}`);
+  // `is true` keeps `post_id` a filter. As an index condition, it would scan the whole thread.
+  return preparePageQuery<Row>(
+    columns,
+    sql`from comments where ${isAnyOf(comments.id, pageIds)}
+      and (post_id = ${param.id}) is true and ${existsIn(posts, eq(posts.id, param.id), canOpenPost)}
+    order by ${order(sql`path[1]`)}, path limit ${rowLimit}`,
+  );
 }
 
 const findPage = { oldest: findPageBy(asc, gt), newest: findPageBy(desc, lt) };

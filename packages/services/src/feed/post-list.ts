@@ -1,10 +1,10 @@
 import type { Page, PageQuery, Post } from "@isego/contract";
-import { posts, preparedJson } from "@isego/database";
+import { posts } from "@isego/database";
 import { sql, type SQL } from "drizzle-orm";
 import type { Call } from "../core";
 import { newestFirst, toPage } from "../core/paging";
 import { seenBy } from "../core/sql";
-import { selectList } from "../items/select-list";
+import { preparePageQuery } from "../items/select-list";
 import { postColumns, presentPosts, type PostRow } from "../posts/present-posts";
 import { pickedPage, type Timeline } from "./picks";
 
@@ -14,10 +14,11 @@ export const postTimeline: Timeline = { table: posts, id: posts.id, time: posts.
 export type PostList = (call: Call, query: PageQuery, values?: object) => Promise<Page<Post>>;
 
 export function postList(picks: SQL): PostList {
-  const findPage = preparedJson<PostRow & { listedAt: string }>(sql`
-    select ${selectList({ ...postColumns, listedAt: pickedPage.listedAt })}
-    from posts join ${pickedPage.of(picks)} on posts.id = ${pickedPage.id}
-    order by ${pickedPage.order}`);
+  const findPage = preparePageQuery<PostRow & { listedAt: string }>(
+    { ...postColumns, listedAt: pickedPage.listedAt },
+    sql`from posts join ${pickedPage.of(picks)} on posts.id = ${pickedPage.id}
+    order by ${pickedPage.order}`,
+  );
 
   return async (call, query, values) => {
     const rows = await findPage(call.db, {
