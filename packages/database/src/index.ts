@@ -9,6 +9,7 @@ export {
 export { isMissingReference, isOutage, postgresError } from "./errors";
 export { migrate } from "./migrate";
 export { onlyRow } from "./only-row";
+export { perObject } from "./per-object";
 export { prepared, preparedJson, preparedSql, type Statement } from "./prepared";
 export * from "./tables";
 export { advisoryLock, allowLongWork, transaction } from "./transaction";
