@@ -8,6 +8,8 @@ import { ROW_HEIGHT, VIEWPORT } from "./setup/list-layout";
 // 7,700 UTF-16 units, so that the offline cache has room for only one page of posts.
 const PADDING = "👨‍👩‍👧‍👦".repeat(700);
 
+const RESPONSE_DELAY_MS = 5000;
+
 let api: FakeApi, reader: FakeMember, author: FakeMember;
 
 beforeEach(async () => {
@@ -84,4 +86,19 @@ describe("after a restart with the first page omitted from the offline cache", (
     expectShown("Post 70.");
     expectGone("Go to the newest posts");
   });
+});
+
+it("requests the next page again after a refetch cancels it", async () => {
+  await createPosts(35);
+  await openApp(api, reader);
+  api.delays.set("listFeed", RESPONSE_DELAY_MS);
+  await scrollPastPages(1);
+
+  // Muting invalidates the Feed while the second page is in flight.
+  fireEvent.press(screen.getAllByRole("button", { name: "Post options" })[0]);
+  await settle();
+  await tap("Mute Teo Ruiz");
+  await settle(4 * RESPONSE_DELAY_MS);
+
+  expectShown("That’s everything");
 });

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useRuntime } from "../../providers/runtime-provider";
 import type { ListSource } from "../../runtime/lists";
 
@@ -33,23 +33,29 @@ export function usePaged<Item>(source: ListSource<Item>): Paged<Item> {
     refetchOnMount: "always",
   });
   const pages = query.data?.pages;
-  // Read while rendering, since a query reports changes only to what was read.
-  const { isFetchingNextPage, isStale } = query;
+  // Read during render, because a query tracks only the properties that were accessed.
+  const { fetchStatus, fetchNextPage, isFetchNextPageError, isStale } = query;
+  const isIdle = fetchStatus === "idle";
+  const moreError = isFetchNextPageError && isIdle ? query.error : null;
+
+  // A query runs one fetch at a time. The request is kept as state, so that it waits for a refetch
+  // in flight and is repeated if a later refetch cancels it.
+  const nextCursor = pages?.at(-1)?.nextCursor ?? null;
+  const [requestedCursor, setRequestedCursor] = useState<string | null>(null);
+  const isNextPageRequested = nextCursor !== null && nextCursor === requestedCursor;
+  useEffect(() => {
+    if (isNextPageRequested && isIdle && !moreError) void fetchNextPage({ cancelRefetch: false });
+  }, [isNextPageRequested, isIdle, moreError, fetchNextPage]);
 
   return {
     items: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
     error: query.error,
-    hasMore: query.hasNextPage,
-    moreError: query.isFetchNextPageError && !isFetchingNextPage ? query.error : null,
+    hasMore: nextCursor !== null,
+    moreError,
     refetch: () => query.refetch({ throwOnError: true }),
     loadMore() {
-      if (!query.hasNextPage || isFetchingNextPage) return;
-      // Asking for a page would cancel a refresh, which may be what removes a muted member's posts.
-      const refreshing = runtime.queryClient.isFetching({ queryKey: source.key, exact: true }) > 0;
-      const options = { cancelRefetch: false };
-      void Promise.resolve(refreshing && query.refetch(options)).then(() =>
-        query.fetchNextPage(options),
-      );
+      setRequestedCursor(nextCursor);
+      if (moreError) void fetchNextPage();
     },
     refetchIfCheap() {
       if (pages && pages.length <= CHEAP_PAGES && isStale)
