@@ -9,14 +9,16 @@ const findNames = prepared((db) =>
     .where(isAnyOf(members.id)),
 );
 
-/** Looks up today's names for all the mentions in `texts` at once, and serves each text its own. */
+/** Fetches the names for all mentions in `texts` in one query, and returns a lookup by text. */
 export async function nameMentions(
   db: Queryable,
   texts: (string | null)[],
 ): Promise<(text: string | null) => Mention[]> {
-  const ids = texts.flatMap((text) => mentionedIds(text ?? ""));
-  const found = ids.length > 0 ? await findNames(db, { ids }) : [];
-  const names = new Map(found.map(({ id, displayName }) => [id, displayName]));
+  const ids = mentionedIds(texts.join(" "));
+  if (ids.length === 0) return () => [];
+
+  const memberRows = await findNames(db, { ids });
+  const names = new Map(memberRows.map(({ id, displayName }) => [id, displayName]));
   return (text) =>
     mentionedIds(text ?? "").map((id) => ({ id, displayName: names.get(id) ?? null }));
 }
