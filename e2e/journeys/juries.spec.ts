@@ -11,6 +11,18 @@ async function insultingPost(server: TestServer) {
   return { author, id, path: `/post/${id}` };
 }
 
+async function openCase(server: TestServer, postId: string) {
+  for (let reportCount = 0; reportCount < 3; reportCount += 1) {
+    const reporter = await server.visitor();
+    await reporter.createReport({
+      targetType: "post",
+      targetId: postId,
+      articleCode: "C1",
+      note: "Calls the neighbours idiots.",
+    });
+  }
+}
+
 async function fillReport(phone: Phone) {
   await phone.radio(/Insults/).click();
   await phone.field("What happened?").fill("Calls the neighbours idiots.");
@@ -126,21 +138,40 @@ test("a report's note survives a failure, can't be sent twice, and can be after 
 
 test("deleting a post under review warns that the case continues", async ({ server, open }) => {
   const { author, id, path } = await insultingPost(server);
-  for (let count = 0; count < 3; count += 1) {
-    const reporter = await server.visitor();
-    await reporter.createReport({
-      targetType: "post",
-      targetId: id,
-      articleCode: "C1",
-      note: "Calls the neighbours idiots.",
-    });
-  }
+  await openCase(server, id);
   const phone = await open(author, path);
 
   await phone.tap("Post options");
   await phone.tap("Delete");
 
   await phone.sees(/the case goes on/);
+});
+
+test("Case review says so when the author's deletion has erased the reported text", async ({
+  server,
+  open,
+}) => {
+  const { author, id } = await insultingPost(server);
+  const [juror] = await Promise.all([1, 2, 3, 4, 5].map(() => server.citizen()));
+  await author.requestDeletion({ eraseContent: true });
+  await server.advance({ days: 29 });
+  await openCase(server, id);
+  await server.advance({ days: 1 });
+  const phone = await open(juror, "/jury");
+
+  await phone.tap(/Your vote is awaited/);
+
+  await phone.sees("This text is no longer there.");
+});
+
+test("a suspended member can open the form for their name and bio", async ({ server, open }) => {
+  const member = await server.visitor();
+  await server.suspend(member);
+  const phone = await open(member, `/member/${member.id}`);
+
+  await phone.tap("Edit profile");
+
+  await expect(phone.field("Bio")).toBeEditable();
 });
 
 test("Acceptance check 10: Suspension", async ({ server, open }) => {
