@@ -28,7 +28,7 @@ export function showFeedTop(client: QueryClient, top: Page<string>): void {
   client.setQueryData<IdPages>(keys.feed, { pages: [top], pageParams: [""] });
 }
 
-/** The same, taking the reader up to it from wherever they are. */
+/** Replaces the cached Feed with the page `top`, and resets the scroll position. */
 export function jumpToFeedTop({ queryClient, feedView }: Runtime, top: Page<string>): void {
   showFeedTop(queryClient, top);
   feedView.setState(({ scrollResetCount }) => ({
@@ -37,14 +37,14 @@ export function jumpToFeedTop({ queryClient, feedView }: Runtime, top: Page<stri
   }));
 }
 
-/** After a follow, join, mute or block. A reader who has scrolled down keeps their place. */
+/** Refetches the Feed after a follow, join, mute or block, and keeps its scroll position. */
 export function reshapeFeed(runtime: Runtime): void {
   const { queryClient, feedView } = runtime;
   const isAtTop = (): boolean => feedView.getState().anchorPostId === null;
-  const inPlace = (): void => refresh(queryClient, keys.feed, keys.feedTop);
-  if (!isAtTop()) return inPlace();
+  const refetchLoadedPages = (): void => refresh(queryClient, keys.feed, keys.feedTop);
+  if (!isAtTop()) return refetchLoadedPages();
   fetchFeedTop(runtime).then(
-    (top) => (isAtTop() ? showFeedTop(queryClient, top) : inPlace()),
-    inPlace,
+    (top) => (isAtTop() ? showFeedTop(queryClient, top) : refetchLoadedPages()),
+    refetchLoadedPages,
   );
 }

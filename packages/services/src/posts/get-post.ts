@@ -13,14 +13,17 @@ export const canOpenPost: SQL<boolean> = sql`(${isReadable(posts)} or ${posts.st
 
 // A juror gets the post under review as a placeholder with an empty thread, because the author's
 // comments in that thread would identify them.
-const isAskedFor = and(eq(posts.id, param.id), or(canOpenPost, eq(posts.state, "under_review")));
+const isRequestedPost = and(
+  eq(posts.id, param.id),
+  or(canOpenPost, eq(posts.state, "under_review")),
+);
 const commentCount = sql`case when ${canOpenPost} then ${posts.commentCount} else 0 end`;
 
 const findPost = preparedJson<PostRow>(
-  sql`select ${selectList({ ...postColumns, commentCount })} from posts where ${isAskedFor}`,
+  sql`select ${selectList({ ...postColumns, commentCount })} from posts where ${isRequestedPost}`,
 );
 const findAccess = prepared((db) =>
-  db.select({ readable: postColumns.readable }).from(posts).where(isAskedFor),
+  db.select({ readable: postColumns.readable }).from(posts).where(isRequestedPost),
 );
 
 export async function getPost(call: Call, { id }: { id: string }): Promise<Post> {
